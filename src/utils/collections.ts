@@ -1,0 +1,23 @@
+export function sumOf<T>(
+  values: readonly T[],
+  amountOf: (value: T) => number,
+): number {
+  return values.reduce((sum, value) => sum + amountOf(value), 0);
+}
+
+export function indexById<T extends {id: string}>(
+  records: readonly T[],
+): Map<string, T> {
+  return new Map(records.map(record => [record.id, record]));
+}
+
+export function chunk<T>(values: readonly T[], size: number): T[][] {
+  return Array.from({length: Math.ceil(values.length / size)}, (_, index) =>
+    values.slice(index * size, (index + 1) * size),
+  );
+}
+
+/** By code unit, because `localeCompare` can stall on Android. */
+export function compareText(a: string, b: string): number {
+  return Number(a > b) - Number(a < b);
+}
