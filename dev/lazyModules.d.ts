@@ -1,0 +1,4 @@
+declare module 'virtual:lazy-modules' {
+  const loaders: readonly (() => Promise<unknown>)[];
+  export default loaders;
+}

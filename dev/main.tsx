@@ -1,0 +1,29 @@
+import {createRoot} from 'react-dom/client';
+import App from '../App';
+import {Notice} from './Notice';
+import {prepareForOffline} from './offline';
+import {createBrowserServices} from './services/createBrowserServices';
+import {claimDatabase} from './services/database';
+import {system} from './services/system';
+
+const root = createRoot(document.getElementById('root')!);
+
+/** A long press belongs to the app. Text fields keep their menu for pasting. */
+function suppressContextMenu(event: Event): void {
+  if (!(event.target as Element).matches('input, textarea')) {
+    event.preventDefault();
+  }
+}
+
+async function start(): Promise<void> {
+  await claimDatabase(() => root.render(<Notice about="otherTab" />));
+  const services = await createBrowserServices();
+  root.render(<App services={services} />);
+  prepareForOffline().catch(console.warn);
+}
+
+document.documentElement.lang = system.preferredLocale();
+document.addEventListener('contextmenu', suppressContextMenu);
+start().catch((error: Error) =>
+  root.render(<Notice about="failed" detail={error.message} />),
+);
