@@ -18,6 +18,8 @@ export interface System {
   preferredLocale(): Locale;
   setKeepAwake(awake: boolean): void;
   openAppSettings(): Promise<void>;
+  /** Takes over Android's back button until the returned function is called. Only the latest handler runs. */
+  interceptBack(handler: () => void): () => void;
 }
 
 /** Everything outside the app's own code. The entry point hands it to `App`. */

@@ -21,3 +21,14 @@ export function chunk<T>(values: readonly T[], size: number): T[][] {
 export function compareText(a: string, b: string): number {
   return Number(a > b) - Number(a < b);
 }
+
+export function mapValues<Key extends string, From, To>(
+  record: Record<Key, From>,
+  convert: (value: From) => To,
+): Record<Key, To> {
+  const entries = Object.entries<From>(record).map(([key, value]) => [
+    key,
+    convert(value),
+  ]);
+  return Object.fromEntries(entries) as Record<Key, To>;
+}
