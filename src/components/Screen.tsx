@@ -1,0 +1,60 @@
+import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
+import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {layout} from '../theme/layout';
+import {GAP} from '../theme/metrics';
+import {themedStyles} from '../theme/themedStyles';
+import {Header, type HeaderProps} from './Header';
+
+interface Props extends HeaderProps {
+  /** At the right of the header. */
+  actions?: ReactNode;
+  /** The main action. It stays under the thumb, and above the keyboard. */
+  footer?: ReactNode;
+  /** False when the content scrolls by itself or fills the screen. */
+  scroll?: boolean;
+}
+
+/** The frame of every screen outside the hub's tabs. */
+export function Screen({
+  actions,
+  footer,
+  scroll = true,
+  children,
+  ...header
+}: PropsWithChildren<Props>): ReactElement {
+  const styles = useStyles();
+  const {left, right, bottom} = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottom}
+      style={styles.screen}>
+      <Header {...header}>{actions}</Header>
+      <View
+        style={[
+          layout.fill,
+          {paddingLeft: left, paddingRight: right, paddingBottom: bottom},
+        ]}>
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[layout.page, styles.content]}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={layout.fill}>{children}</View>
+        )}
+        {footer ? (
+          <View style={[layout.page, styles.footer]}>{footer}</View>
+        ) : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  screen: {flex: 1, backgroundColor: colors.background},
+  content: {flexGrow: 1, gap: 10},
+  footer: {gap: GAP, paddingTop: GAP},
+}));

@@ -1,0 +1,85 @@
+import {Overlay} from '@rneui/themed';
+import type {
+  Component,
+  PropsWithChildren,
+  ReactElement,
+  ReactNode,
+} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {layout} from '../../theme/layout';
+import {GAP, GUTTER, TOUCH_LARGE} from '../../theme/metrics';
+import {IconButton} from '../IconButton';
+import {Text} from '../Text';
+import {Layer} from './Layer';
+
+// Elements types this slot as a class, but renders any component.
+const LAYER = Layer as unknown as typeof Component;
+const BACKDROP = {accessible: false, tabIndex: -1} as const;
+
+interface Props {
+  title: string;
+  onClose(): void;
+  /** False when the footer has its own way out. */
+  closeButton?: boolean;
+  /** Stays in view while the content scrolls. */
+  footer?: ReactNode;
+  /** False when the content is a list that scrolls by itself. */
+  scroll?: boolean;
+}
+
+/** A dialog card over the screen. It is open while it is mounted. */
+export function Sheet({
+  title,
+  onClose,
+  closeButton = true,
+  footer,
+  scroll = true,
+  children,
+}: PropsWithChildren<Props>): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Overlay
+      isVisible
+      aria-label={title}
+      ModalComponent={LAYER}
+      pressableProps={BACKDROP}
+      onBackdropPress={() => onClose()}>
+      <View style={[layout.row, styles.heading]}>
+        <Text
+          bold
+          size="large"
+          role="heading"
+          numberOfLines={3}
+          style={styles.title}>
+          {title}
+        </Text>
+        {closeButton && (
+          <IconButton
+            icon="close"
+            tone="secondary"
+            label={t('common.close')}
+            onPress={onClose}
+          />
+        )}
+      </View>
+      {scroll ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      ) : (
+        children
+      )}
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {minHeight: TOUCH_LARGE, paddingLeft: 16, paddingRight: 4},
+  title: {flex: 1, paddingVertical: GUTTER, paddingRight: GUTTER},
+  content: {gap: GUTTER, paddingHorizontal: 16, paddingBottom: GUTTER},
+  footer: {gap: GAP, padding: 16, paddingTop: 4},
+});

@@ -1,0 +1,3 @@
+export function StockSheet(_props: {itemId: string; onClose(): void}): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type {cashBox as english} from '../en/cashBox';
+
+export const cashBox: typeof english = {};

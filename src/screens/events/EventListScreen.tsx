@@ -1,0 +1,3 @@
+export function EventListScreen(): null {
+  return null;
+}

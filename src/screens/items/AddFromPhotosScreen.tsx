@@ -1,0 +1,3 @@
+export function AddFromPhotosScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MenuSetupScreen(): null {
+  return null;
+}

@@ -1,0 +1,35 @@
+import type {SafeWindow} from '../../components/useSafeWindow';
+import {GAP, HEADER_HEIGHT, tabBarHeight, TOUCH} from '../../theme/metrics';
+import {CART_SHEET_HEIGHT} from './CartSheet';
+import type {Point} from './FlyToCart';
+
+const PANEL = {fromWindow: 700, min: 300, max: 380, share: 0.34};
+const MODE_SWITCH_HEIGHT = TOUCH + 2 + 2 * GAP;
+const CART_ICON = {fromLeft: 24, fromBottom: 92};
+
+export interface RegisterLayout {
+  /** 0 when the cart is a bottom sheet. */
+  panelWidth: number;
+  shelfWidth: number;
+  shelfHeight: number;
+  cartIcon: Point;
+}
+
+/** A phone on its side gets the panel too: a sheet would leave no room for the items. */
+export function registerLayout({width, height}: SafeWindow): RegisterLayout {
+  const hasPanel = width >= PANEL.fromWindow || width > height;
+  const panelWidth = hasPanel
+    ? Math.round(Math.min(PANEL.max, Math.max(PANEL.min, width * PANEL.share)))
+    : 0;
+  const sceneHeight = height - HEADER_HEIGHT - tabBarHeight(height);
+  return {
+    panelWidth,
+    shelfWidth: width - panelWidth,
+    shelfHeight:
+      sceneHeight - MODE_SWITCH_HEIGHT - (hasPanel ? 0 : CART_SHEET_HEIGHT),
+    cartIcon: {
+      x: (hasPanel ? width - panelWidth : 0) + CART_ICON.fromLeft,
+      y: sceneHeight - CART_ICON.fromBottom,
+    },
+  };
+}

@@ -1,0 +1,3 @@
+export function ReservationEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReservationsScreen(): null {
+  return null;
+}
