@@ -53,15 +53,16 @@ export function createItemStore({read, write}: Access): ItemStore {
         for (const typed of drafts) {
           const draft = cleanItem(typed, catalog);
           const before = catalog.get(draft.id);
-          items.push(
-            before
-              ? editedItem(
-                  before,
-                  draft,
-                  isSet(before) && (await tables.hasHistory(before.id)),
-                )
-              : newItem(draft, eventId, sortOrder++),
-          );
+          const item = before
+            ? editedItem(
+                before,
+                draft,
+                isSet(before) && (await tables.hasHistory(before.id)),
+              )
+            : newItem(draft, eventId, sortOrder++);
+          // A later draft may be a set that holds this one.
+          catalog.set(item.id, item);
+          items.push(item);
         }
         await tables.putItems(items);
         announce({eventId, items});

@@ -1,4 +1,5 @@
 import {post, type Movement} from '../../domain/posting';
+import type {Worksheet} from '../../domain/tallies';
 import type {Catalog, Line} from '../../types/records';
 import {indexById} from '../../utils/collections';
 import {newId} from '../../utils/newId';
@@ -9,7 +10,7 @@ export async function catalogOf(
   tables: Tables,
   eventId: string,
   itemIds: readonly string[],
-): Promise<Catalog> {
+): Promise<Worksheet> {
   const items = await tables.findItems(itemIds);
   return indexById(items.filter(item => item.eventId === eventId));
 }
