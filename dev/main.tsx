@@ -1,5 +1,6 @@
 import {createRoot} from 'react-dom/client';
 import App from '../App';
+import type {Services} from '../src/services/Services';
 import {Notice} from './Notice';
 import {prepareForOffline} from './offline';
 import {createBrowserServices} from './services/createBrowserServices';
@@ -15,9 +16,22 @@ function suppressContextMenu(event: Event): void {
   }
 }
 
+/** Each demo address is loaded once, so a reload keeps whatever was done to it since. */
+async function loadDemoIfAsked(services: Services): Promise<void> {
+  const query = new URLSearchParams(window.location.search);
+  const marker = `loaded:${query}`;
+  if (query.has('demo') && !localStorage.getItem(marker)) {
+    root.render(<Notice about="seeding" />);
+    const {loadDemo} = await import('./demo/loadDemo');
+    await loadDemo(services, query);
+    localStorage.setItem(marker, 'true');
+  }
+}
+
 async function start(): Promise<void> {
   await claimDatabase(() => root.render(<Notice about="otherTab" />));
   const services = await createBrowserServices();
+  await loadDemoIfAsked(services);
   root.render(<App services={services} />);
   prepareForOffline().catch(console.warn);
 }
