@@ -1,0 +1,28 @@
+import type {Day} from '../types/records';
+import {charactersOf} from './names';
+
+/** File systems allow 255 bytes. The rest is for the date, the extension and a receiver's " (2)". */
+const MAX_TITLE_BYTES = 200;
+const FALLBACK_TITLE = 'Kanbai';
+/** What some file system or URL reads as syntax, what can't be seen, and what reorders text. */
+const UNSAFE = /[\s\\/:*?"<>|#%\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]+/gu;
+/** A leading dot hides a file. */
+const LOOSE_ENDS = /^[. ]+|[. ]+$/g;
+
+/** As stored by iOS, which splits が into two characters. */
+function byteLength(text: string): number {
+  return encodeURIComponent(text.normalize('NFD')).replace(/%../g, '%').length;
+}
+
+function truncate(title: string): string {
+  let used = 0;
+  return charactersOf(title)
+    .filter(character => (used += byteLength(character)) <= MAX_TITLE_BYTES)
+    .join('');
+}
+
+/** `Winter market_2027-01-10.csv`. Valid on every file system, whatever the title holds. */
+export function fileName(title: string, day: Day, extension: string): string {
+  const safe = truncate(title.replace(UNSAFE, ' ')).replace(LOOSE_ENDS, '');
+  return `${safe || FALLBACK_TITLE}_${day}.${extension}`;
+}
