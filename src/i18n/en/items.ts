@@ -1,1 +1,3 @@
-export const items = {};
+export const items = {
+  photo: {openSettings: 'Open Settings'},
+};

@@ -1,3 +1,5 @@
 import type {items as english} from '../en/items';
 
-export const items: typeof english = {};
+export const items: typeof english = {
+  photo: {openSettings: '設定を開く'},
+};
