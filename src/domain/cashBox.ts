@@ -31,7 +31,7 @@ export function checkPiles(piles: readonly CashPile[]): void {
 
 /**
  * Until the operator says otherwise, a prepayment bypassed the box, and its refund went back
- * the way it came. A refund of a prepayment from before the float is cash given back.
+ * the way the latest payment came. A refund of a prepayment from before the float is cash given back.
  */
 export function wentThroughBox(
   move: CashMove,
@@ -42,6 +42,7 @@ export function wentThroughBox(
   }
   const payment = moves
     .slice(0, moves.indexOf(move))
+    .reverse()
     .find(
       other => other.reservationId === move.reservationId && other.amount > 0,
     );

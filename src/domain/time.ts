@@ -1,6 +1,7 @@
 import type {Day, Moment} from '../types/records';
 
 const MINUTE = 60_000;
+const DAY_PATTERN = /^\d{4}-\d\d-\d\d$/;
 
 /** A Date whose UTC fields read as the clock on the wall did at that moment. */
 export function wallClock({instant, utcOffset}: Moment): Date {
@@ -33,5 +34,9 @@ export function midnightOf(day: Day): Date {
 
 export function isDay(text: string): boolean {
   const instant = midnightOf(text).getTime();
-  return !Number.isNaN(instant) && dayOf({instant, utcOffset: 0}) === text;
+  return (
+    DAY_PATTERN.test(text) &&
+    !Number.isNaN(instant) &&
+    dayOf({instant, utcOffset: 0}) === text
+  );
 }

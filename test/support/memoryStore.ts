@@ -4,7 +4,8 @@ import {createRegisterStore} from '../../src/services/store/createRegisterStore'
 import {deviceClock, type Clock} from '../../src/utils/clock';
 import {mapValues} from '../../src/utils/collections';
 import {createQueue} from '../../src/utils/queue';
-import {emptyRecords, memoryTables, type Records} from './memoryTables';
+import {emptyRecords, type Records} from './memoryRecords';
+import {memoryTables} from './memoryTables';
 
 export interface MemoryStore extends RegisterStore {
   /** While set, every write runs to its commit and then rejects with `StorageFull`. */

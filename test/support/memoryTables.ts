@@ -1,3 +1,4 @@
+import {found, refuse} from '../../src/domain/errors';
 import {mergeHours, sumTotals} from '../../src/domain/totals';
 import type {
   CashTables,
@@ -8,48 +9,9 @@ import type {
   Tables,
 } from '../../src/services/store/Database';
 import type {CashBox} from '../../src/types/cashBox';
-import type {
-  BoothEvent,
-  Cart,
-  Hotspot,
-  HourTotals,
-  Item,
-  Reservation,
-  Sale,
-  StockAdjustment,
-} from '../../src/types/records';
+import type {Item} from '../../src/types/records';
 import {compareText} from '../../src/utils/collections';
-
-/** Entries are replaced and never mutated, so a copy of each map is a full snapshot. */
-export function emptyRecords() {
-  return {
-    events: new Map<string, BoothEvent>(),
-    items: new Map<string, Item>(),
-    adjustments: new Map<string, StockAdjustment>(),
-    sales: new Map<string, Sale>(),
-    reservations: new Map<string, Reservation>(),
-    hotspotsByEvent: new Map<string, Hotspot[]>(),
-    hoursByEvent: new Map<string, HourTotals[]>(),
-    cartByEvent: new Map<string, Cart>(),
-    cashByEvent: new Map<string, CashBox>(),
-    app: new Map<'openEventId', string | null>(),
-  };
-}
-export type Records = ReturnType<typeof emptyRecords>;
-
-function putAll<T extends {id: string}>(
-  map: Map<string, T>,
-  records: readonly T[],
-) {
-  records.forEach(record => map.set(record.id, record));
-}
-
-function ofEvent<T extends {eventId: string}>(
-  map: Map<string, T>,
-  eventId: string,
-) {
-  return [...map.values()].filter(record => record.eventId === eventId);
-}
+import {addAll, ofEvent, putAll, type Records} from './memoryRecords';
 
 function removeItem(
   {items, adjustments, hotspotsByEvent}: Records,
@@ -119,7 +81,7 @@ function eventTables(records: Records): EventTables {
     },
     readOpenEventId: async () => app.get('openEventId') ?? null,
     async putOpenEventId(eventId) {
-      app.set('openEventId', eventId);
+      app.set('openEventId', eventId && found(events.get(eventId)).id);
     },
   };
 }
@@ -165,11 +127,16 @@ function itemTables(records: Records): ItemTables {
       [...adjustments.values()].filter(
         entry => items.get(entry.itemId)?.eventId === eventId,
       ),
-    addAdjustments: async added => putAll(adjustments, added),
+    addAdjustments: async added => addAll(adjustments, added),
   };
 }
 
-function saleTables({sales, hoursByEvent, cartByEvent}: Records): SaleTables {
+function saleTables({
+  events,
+  sales,
+  hoursByEvent,
+  cartByEvent,
+}: Records): SaleTables {
   return {
     findSale: async id => sales.get(id) ?? null,
     findPayment: async reservationId =>
@@ -184,7 +151,7 @@ function saleTables({sales, hoursByEvent, cartByEvent}: Records): SaleTables {
         : all.length;
       return all.slice(0, Math.max(end, 0)).reverse().slice(0, limit);
     },
-    addSales: async added => putAll(sales, added),
+    addSales: async added => addAll(sales, added, 'alreadySold'),
     markVoided: async id =>
       putAll(sales, [{...sales.get(id)!, status: 'voided'}]),
     listHours: async eventId => [...(hoursByEvent.get(eventId) ?? [])],
@@ -196,7 +163,7 @@ function saleTables({sales, hoursByEvent, cartByEvent}: Records): SaleTables {
     },
     findCart: async eventId => cartByEvent.get(eventId) ?? null,
     async putCart(cart) {
-      cartByEvent.set(cart.eventId, cart);
+      cartByEvent.set(found(events.get(cart.eventId)).id, cart);
     },
   };
 }
@@ -205,7 +172,8 @@ function reservationTables({reservations}: Records): ReservationTables {
   return {
     findReservation: async id => reservations.get(id) ?? null,
     listReservations: async eventId => ofEvent(reservations, eventId),
-    putReservations: async changed => putAll(reservations, changed),
+    addReservations: async added => addAll(reservations, added),
+    putReservation: async changed => putAll(reservations, [changed]),
     putReservationStatus: async changed => putAll(reservations, [changed]),
   };
 }
@@ -218,6 +186,7 @@ function cashTables({cashByEvent}: Records): CashTables {
   }
   return {
     readCashBox: async eventId => boxOf(eventId),
+    findFloat: async eventId => boxOf(eventId).float,
     putFloat: (eventId, float) => update(eventId, {float}),
     addCashMoves: (eventId, moves) =>
       update(eventId, {moves: [...boxOf(eventId).moves, ...moves]}),

@@ -55,12 +55,18 @@ function toCount(row: CountRow): CashCount {
 }
 
 export function cashTables(sql: Sql): CashTables {
+  async function findFloat(eventId: string): Promise<CashFloat | null> {
+    const [row] = await sql.all<FloatRow>(
+      'SELECT * FROM cash_floats WHERE event_id = ?',
+      eventId,
+    );
+    return row ? toFloat(row) : null;
+  }
+
   return {
+    findFloat,
+
     async readCashBox(eventId) {
-      const floats = await sql.all<FloatRow>(
-        'SELECT * FROM cash_floats WHERE event_id = ?',
-        eventId,
-      );
       const moves = await sql.all<MoveRow>(
         'SELECT * FROM cash_moves WHERE event_id = ? ORDER BY seq',
         eventId,
@@ -70,7 +76,7 @@ export function cashTables(sql: Sql): CashTables {
         eventId,
       );
       return {
-        float: floats.map(toFloat)[0] ?? null,
+        float: await findFloat(eventId),
         moves: moves.map(toMove),
         counts: counts.map(toCount),
       };

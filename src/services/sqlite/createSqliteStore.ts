@@ -1,4 +1,4 @@
-import {Refusal, StorageFull} from '../../domain/errors';
+import {problemOf} from '../../domain/errors';
 import {deviceClock, type Clock} from '../../utils/clock';
 import {createQueue} from '../../utils/queue';
 import type {RegisterStore} from '../RegisterStore';
@@ -6,26 +6,14 @@ import {createRegisterStore} from '../store/createRegisterStore';
 import type {Tables} from '../store/Database';
 import {cashTables} from './cashTables';
 import {eventTables} from './eventTables';
+import {inOurTerms} from './inOurTerms';
 import {itemTables} from './itemTables';
-import {prepareDatabase} from './prepareDatabase';
+import {checkSound, prepareDatabase} from './prepareDatabase';
 import {reservationTables} from './reservationTables';
 import {saleTables} from './saleTables';
 import {createSql} from './sql';
 import type {SqlConnection} from './SqlConnection';
 import {inTransaction} from './transaction';
-
-// The message is all that the engines' errors have in common.
-const FULL = /database or disk is full/;
-const DAMAGED =
-  /file is not a database|disk image is malformed|malformed database schema|no such table/;
-
-function rethrowInOurTerms(error: unknown): never {
-  const message = String(error);
-  if (FULL.test(message)) {
-    throw new StorageFull();
-  }
-  throw DAMAGED.test(message) ? new Refusal({code: 'databaseDamaged'}) : error;
-}
 
 export function createSqliteStore(
   connection: SqlConnection,
@@ -41,13 +29,34 @@ export function createSqliteStore(
   };
   // Reads wait their turn too: on one connection they would otherwise see a half-done write.
   const enqueue = createQueue();
-  const inTurn = <T>(job: () => Promise<T>): Promise<T> =>
-    enqueue(job).catch(rethrowInOurTerms);
+  let isKnownSound = false;
+
+  function inTurn<T>(job: () => Promise<T>): Promise<T> {
+    return enqueue(() =>
+      job().catch((cause: unknown) => {
+        const error = inOurTerms(cause);
+        if (problemOf(error)?.code === 'databaseDamaged') {
+          isKnownSound = false;
+        }
+        throw error;
+      }),
+    );
+  }
+
+  /** Nothing is written to a damaged file. Checking at the first write keeps the start quick however large the file is. */
+  async function write<T>(job: (tables: Tables) => Promise<T>): Promise<T> {
+    if (!isKnownSound) {
+      await checkSound(connection);
+      isKnownSound = true;
+    }
+    return inTransaction(connection, () => job(tables));
+  }
+
   return createRegisterStore(
     {
       open: () => inTurn(() => prepareDatabase(connection)),
       read: job => inTurn(() => job(tables)),
-      write: job => inTurn(() => inTransaction(connection, () => job(tables))),
+      write: job => inTurn(() => write(job)),
     },
     clock,
   );

@@ -1,9 +1,19 @@
-import type {Category, Item, StockAdjustment} from '../../types/records';
+import type {Category, Item, StockAdjustment, Tally} from '../../types/records';
+import {chunk} from '../../utils/collections';
 import type {ItemTables} from '../store/Database';
 import {lineTable} from './lineTable';
-import type {Sql} from './sql';
+import {placeholders, ROWS_PER_STATEMENT, type Sql} from './sql';
 
-type ItemRow = {
+type TallyColumns = {
+  adjusted: number;
+  sold_alone: number;
+  sold_in_sets: number;
+  revenue: number;
+  reserved_unpaid: number;
+  reserved_paid: number;
+};
+
+type ItemRow = TallyColumns & {
   id: string;
   event_id: string;
   name: string;
@@ -15,12 +25,6 @@ type ItemRow = {
   hidden: number;
   adult_only: number;
   owner: string | null;
-  adjusted: number;
-  sold_alone: number;
-  sold_in_sets: number;
-  revenue: number;
-  reserved_unpaid: number;
-  reserved_paid: number;
 };
 
 type AdjustmentRow = {
@@ -60,7 +64,18 @@ function toItem(row: ItemRow & {parts: string}): Item {
   };
 }
 
-function toRow({tally, ...item}: Item): ItemRow {
+function toTallyColumns(tally: Tally): TallyColumns {
+  return {
+    adjusted: tally.adjusted,
+    sold_alone: tally.soldAlone,
+    sold_in_sets: tally.soldInSets,
+    revenue: tally.revenue,
+    reserved_unpaid: tally.reservedUnpaid,
+    reserved_paid: tally.reservedPaid,
+  };
+}
+
+function toRow(item: Item): ItemRow {
   return {
     id: item.id,
     event_id: item.eventId,
@@ -73,12 +88,7 @@ function toRow({tally, ...item}: Item): ItemRow {
     hidden: Number(item.hidden),
     adult_only: Number(item.adultOnly),
     owner: item.owner,
-    adjusted: tally.adjusted,
-    sold_alone: tally.soldAlone,
-    sold_in_sets: tally.soldInSets,
-    revenue: tally.revenue,
-    reserved_unpaid: tally.reservedUnpaid,
-    reserved_paid: tally.reservedPaid,
+    ...toTallyColumns(item.tally),
   };
 }
 
@@ -136,13 +146,16 @@ export function itemTables(sql: Sql): ItemTables {
   }
 
   async function findItems(ids: readonly string[]): Promise<Item[]> {
-    const items = await itemsWhere(
-      'id IN (SELECT value FROM json_each(?))',
-      JSON.stringify(ids),
-    );
+    const wanted = new Set(ids);
+    const items: Item[] = [];
+    for (const batch of chunk([...wanted], ROWS_PER_STATEMENT)) {
+      items.push(
+        ...(await itemsWhere(`id IN ${placeholders(batch.length)}`, ...batch)),
+      );
+    }
     const partIds = items
       .flatMap(item => item.parts.map(part => part.itemId))
-      .filter(id => !ids.includes(id));
+      .filter(id => !wanted.has(id));
     return partIds.length > 0
       ? [...items, ...(await findItems(partIds))]
       : items;
@@ -179,23 +192,15 @@ export function itemTables(sql: Sql): ItemTables {
     },
 
     putTallies: items =>
-      sql.run(
-        `UPDATE items SET
-           adjusted = value ->> 'adjusted', revenue = value ->> 'revenue',
-           sold_alone = value ->> 'soldAlone', sold_in_sets = value ->> 'soldInSets',
-           reserved_unpaid = value ->> 'reservedUnpaid', reserved_paid = value ->> 'reservedPaid'
-         FROM json_each(?) WHERE items.id = key`,
-        JSON.stringify(
-          Object.fromEntries(items.map(item => [item.id, item.tally])),
-        ),
+      sql.update(
+        'items',
+        items.map(item => [item.id, toTallyColumns(item.tally)]),
       ),
 
     putSortOrders: items =>
-      sql.run(
-        'UPDATE items SET sort_order = value FROM json_each(?) WHERE items.id = key',
-        JSON.stringify(
-          Object.fromEntries(items.map(item => [item.id, item.sortOrder])),
-        ),
+      sql.update(
+        'items',
+        items.map(item => [item.id, {sort_order: item.sortOrder}]),
       ),
 
     deleteItem: id => sql.run('DELETE FROM items WHERE id = ?', id),

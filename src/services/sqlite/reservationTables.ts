@@ -3,17 +3,20 @@ import type {ReservationTables} from '../store/Database';
 import {lineTable} from './lineTable';
 import type {Sql} from './sql';
 
-type ReservationRow = {
+type StatusColumns = {
+  prepaid: number;
+  status: ReservationStatus;
+  handed_over_at: number | null;
+  handed_over_offset: number | null;
+};
+
+type ReservationRow = StatusColumns & {
   id: string;
   event_id: string;
   customer_label: string;
   note: string | null;
-  prepaid: number;
-  status: ReservationStatus;
   created_at: number;
   created_offset: number;
-  handed_over_at: number | null;
-  handed_over_offset: number | null;
 };
 
 const LINES = lineTable('reservation_lines', 'reservation_id');
@@ -39,18 +42,24 @@ function toReservation(row: ReservationRow & {lines: string}): Reservation {
   };
 }
 
+function toStatusColumns(reservation: Reservation): StatusColumns {
+  return {
+    prepaid: Number(reservation.prepaid),
+    status: reservation.status,
+    handed_over_at: reservation.handedOverAt?.instant ?? null,
+    handed_over_offset: reservation.handedOverAt?.utcOffset ?? null,
+  };
+}
+
 function toRow(reservation: Reservation): ReservationRow {
   return {
     id: reservation.id,
     event_id: reservation.eventId,
     customer_label: reservation.customerLabel,
     note: reservation.note,
-    prepaid: Number(reservation.prepaid),
-    status: reservation.status,
     created_at: reservation.createdAt.instant,
     created_offset: reservation.createdAt.utcOffset,
-    handed_over_at: reservation.handedOverAt?.instant ?? null,
-    handed_over_offset: reservation.handedOverAt?.utcOffset ?? null,
+    ...toStatusColumns(reservation),
   };
 }
 
@@ -74,12 +83,19 @@ export function reservationTables(sql: Sql): ReservationTables {
     listReservations: eventId =>
       reservationsWhere('event_id = ? ORDER BY seq', eventId),
 
-    async putReservations(reservations) {
-      await sql.upsert('reservations', 'id', reservations.map(toRow));
-      await LINES.replace(sql, reservations);
+    async addReservations(reservations) {
+      await sql.insert('reservations', reservations.map(toRow));
+      await LINES.add(sql, reservations);
+    },
+
+    async putReservation(reservation) {
+      await sql.upsert('reservations', 'id', [toRow(reservation)]);
+      await LINES.replace(sql, [reservation]);
     },
 
     putReservationStatus: reservation =>
-      sql.upsert('reservations', 'id', [toRow(reservation)]),
+      sql.update('reservations', [
+        [reservation.id, toStatusColumns(reservation)],
+      ]),
   };
 }

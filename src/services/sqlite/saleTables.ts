@@ -3,7 +3,6 @@ import type {SaleTables} from '../store/Database';
 import type {Sql} from './sql';
 
 type SaleRow = {
-  seq: number;
   id: string;
   event_id: string;
   at: number;
@@ -16,6 +15,7 @@ type SaleRow = {
 };
 
 const NO_LIMIT = -1;
+const SEQ_OF_ID = '(SELECT seq FROM sales WHERE id = ?)';
 
 const SALES = `
   SELECT sales.*, (
@@ -38,9 +38,8 @@ function toSale(row: SaleRow & {lines: string}): Sale {
   };
 }
 
-function toRow(sale: Sale, seq: number): SaleRow {
+function toRow(sale: Sale): SaleRow {
   return {
-    seq,
     id: sale.id,
     event_id: sale.eventId,
     at: sale.at.instant,
@@ -81,26 +80,19 @@ export function saleTables(sql: Sql): SaleTables {
       before === undefined
         ? salesWhere('event_id = ? ORDER BY seq DESC LIMIT ?', eventId, limit)
         : salesWhere(
-            'event_id = ? AND seq < (SELECT seq FROM sales WHERE id = ?) ORDER BY seq DESC LIMIT ?',
+            `event_id = ? AND seq < ${SEQ_OF_ID} ORDER BY seq DESC LIMIT ?`,
             eventId,
             before,
             limit,
           ),
 
     async addSales(sales) {
-      const [row] = await sql.all<{last: number | null}>(
-        'SELECT max(seq) AS last FROM sales',
-      );
-      const firstSeq = (row?.last ?? 0) + 1;
-      await sql.insert(
-        'sales',
-        sales.map((sale, index) => toRow(sale, firstSeq + index)),
-      );
+      await sql.insert('sales', sales.map(toRow));
       await sql.insert(
         'sale_lines',
-        sales.flatMap((sale, index) =>
+        sales.flatMap(sale =>
           sale.lines.map((line, position) => ({
-            sale_seq: firstSeq + index,
+            sale_seq: sale.id,
             position,
             item_id: line.itemId,
             item_name: line.itemName,
@@ -108,6 +100,7 @@ export function saleTables(sql: Sql): SaleTables {
             qty: line.qty,
           })),
         ),
+        {lookups: {sale_seq: SEQ_OF_ID}},
       );
     },
 
@@ -132,8 +125,10 @@ export function saleTables(sql: Sql): SaleTables {
           units,
           sale_count: saleCount,
         })),
-        `ON CONFLICT DO UPDATE SET revenue = revenue + excluded.revenue,
+        {
+          onConflict: `ON CONFLICT DO UPDATE SET revenue = revenue + excluded.revenue,
            units = units + excluded.units, sale_count = sale_count + excluded.sale_count`,
+        },
       ),
 
     async findCart(eventId) {

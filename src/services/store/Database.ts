@@ -67,13 +67,15 @@ export interface SaleTables {
 export interface ReservationTables {
   findReservation(id: string): Promise<Reservation | null>;
   listReservations(eventId: string): Promise<Reservation[]>;
-  putReservations(reservations: readonly Reservation[]): Promise<void>;
+  addReservations(reservations: readonly Reservation[]): Promise<void>;
+  putReservation(reservation: Reservation): Promise<void>;
   /** For a reservation whose label, note and lines are unchanged. */
   putReservationStatus(reservation: Reservation): Promise<void>;
 }
 
 export interface CashTables {
   readCashBox(eventId: string): Promise<CashBox>;
+  findFloat(eventId: string): Promise<CashFloat | null>;
   putFloat(eventId: string, float: CashFloat): Promise<void>;
   addCashMoves(eventId: string, moves: readonly CashMove[]): Promise<void>;
   clearCashMoves(eventId: string): Promise<void>;
@@ -82,7 +84,10 @@ export interface CashTables {
   addCashCounts(eventId: string, counts: readonly CashCount[]): Promise<void>;
 }
 
-/** Plain reading and writing of records. No rule lives behind this line. */
+/**
+ * Plain reading and writing of records. No rule lives behind this line, only keys: `add…` refuses an id that is taken
+ * (`alreadySold` for a sale, otherwise `recordsDisagree`), and a record of a missing event is `notFound`.
+ */
 export interface Tables
   extends EventTables, ItemTables, SaleTables, ReservationTables, CashTables {}
 

@@ -14,16 +14,32 @@ export function createRegisterStore(
   clock: Clock,
 ): RegisterStore {
   const listeners = new Set<(change: BoothChange) => void>();
+
+  function tell(change: BoothChange): void {
+    for (const listener of [...listeners]) {
+      try {
+        listener(change);
+      } catch (error) {
+        // The write is on disk. Reporting it as failed would have the operator do it again.
+        console.error(error);
+      }
+    }
+  }
+
   const access: Access = {
     read: database.read,
     async write(job) {
       const changes: BoothChange[] = [];
       const result = await database.write(tables =>
-        job({tables, now: clock(), announce: change => changes.push(change)}),
+        job({
+          tables,
+          now: clock(),
+          announce(change) {
+            changes.push(change);
+          },
+        }),
       );
-      changes.forEach(change =>
-        listeners.forEach(listener => listener(change)),
-      );
+      changes.forEach(tell);
       return result;
     },
   };

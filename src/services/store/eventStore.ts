@@ -28,7 +28,7 @@ async function addEvent(
   await tables.putItems(items);
   await tables.replaceHotspots(event.id, snapshot.hotspots);
   await tables.addAdjustments(snapshot.adjustments);
-  await tables.putReservations(snapshot.reservations);
+  await tables.addReservations(snapshot.reservations);
   await tables.addSales(snapshot.sales);
   await tables.addToHours(event.id, snapshot.hours);
   if (cashBox.float) {

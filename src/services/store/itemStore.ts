@@ -71,7 +71,8 @@ export function createItemStore({read, write}: Access): ItemStore {
     moveItem: (id, targetId) =>
       write(async ({tables, announce}) => {
         const {eventId, sortOrder: from} = await itemById(tables, id);
-        const {sortOrder: to} = await itemById(tables, targetId);
+        const targets = await catalogOf(tables, eventId, [targetId]);
+        const {sortOrder: to} = found(targets.get(targetId));
         const items = movedWithin(
           await tables.listItemSpan(
             eventId,

@@ -1,29 +1,38 @@
 import {found} from '../../domain/errors';
 import {checkRepeat, planSale, planVoid} from '../../domain/sales';
+import type {Cart, Sale} from '../../types/records';
 import {newId} from '../../utils/newId';
 import type {SaleStore} from '../RegisterStore';
-import type {Access} from './Database';
+import type {Access, Transaction} from './Database';
 import {catalogOf, itemIdsIn, saveMovement} from './movements';
+
+async function sell(
+  transaction: Transaction,
+  cart: Cart,
+  received: number,
+): Promise<Sale> {
+  const {tables, now} = transaction;
+  const catalog = await catalogOf(tables, cart.eventId, itemIdsIn(cart.lines));
+  const movement = planSale(cart, received, catalog, now);
+  await saveMovement(transaction, movement, catalog);
+  return found(movement.recorded);
+}
 
 export function createSaleStore({read, write}: Access): SaleStore {
   return {
-    createSale: (cart, received) =>
-      write(async transaction => {
-        const {tables, now} = transaction;
-        const earlier = await tables.findSale(cart.id);
-        if (earlier) {
-          checkRepeat(earlier, cart);
-          return earlier;
+    async createSale(cart, received) {
+      try {
+        return await write(transaction => sell(transaction, cart, received));
+      } catch (error) {
+        // A repeat always fails, on its taken id if on nothing else, so a first attempt need not look for one.
+        const earlier = await read(tables => tables.findSale(cart.id));
+        if (!earlier) {
+          throw error;
         }
-        const catalog = await catalogOf(
-          tables,
-          cart.eventId,
-          itemIdsIn(cart.lines),
-        );
-        const movement = planSale(cart, received, catalog, now);
-        await saveMovement(transaction, movement, catalog);
-        return found(movement.recorded);
-      }),
+        checkRepeat(earlier, cart);
+        return earlier;
+      }
+    },
 
     voidSale: (id, cause = 'refunded') =>
       write(async transaction => {

@@ -94,9 +94,9 @@ export const FORMAT_1: readonly string[] = [
     reservation_id TEXT REFERENCES reservations (id)
   ) STRICT`,
   'CREATE INDEX sales_by_event ON sales (event_id)',
-  'CREATE INDEX sales_by_reservation ON sales (reservation_id) WHERE reservation_id IS NOT NULL',
-  `CREATE UNIQUE INDEX one_payment_per_reservation ON sales (reservation_id)
-    WHERE reservation_id IS NOT NULL AND status = 'completed'`,
+  // Nulls never collide, so any number of voided sales can stand beside the completed one.
+  `CREATE UNIQUE INDEX one_payment_per_reservation ON sales (reservation_id, nullif(status, 'voided'))
+    WHERE reservation_id IS NOT NULL`,
 
   `CREATE TABLE sale_lines (
     sale_seq INTEGER NOT NULL REFERENCES sales ON DELETE CASCADE,
