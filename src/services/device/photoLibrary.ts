@@ -1,0 +1,61 @@
+import {
+  launchImageLibrary,
+  type Asset,
+  type ImagePickerResponse,
+} from 'react-native-image-picker';
+import {refuse, StorageFull} from '../../domain/errors';
+import {IMAGE_EDGE} from '../ImageStore';
+import type {PhotoLibrary} from '../photos';
+import {explainFailedWrite, isNearlyFull} from './disk';
+import {keepTemporaryPhotos} from './temporaryPhotos';
+
+/** The picker scales roughly, so a tile's last halving is left to the image store. */
+const PICKED_EDGE = {item: IMAGE_EDGE.item * 2, menu: IMAGE_EDGE.menu};
+/** Android's picker throws when asked for more. */
+const MOST_PHOTOS = 100;
+
+async function assetsOf({
+  errorCode,
+  errorMessage,
+  assets = [],
+}: ImagePickerResponse): Promise<Asset[]> {
+  if (errorCode === 'permission') {
+    refuse({code: 'photosDenied'});
+  }
+  if (errorMessage === 'Unsupported file type') {
+    refuse({code: 'notAnImage'});
+  }
+  if (errorCode) {
+    return explainFailedWrite(new Error(errorMessage ?? errorCode));
+  }
+  // The picker swallows write errors. With room on the disk, the file is no image, which the store will say.
+  const unreadable = assets.some(
+    ({fileSize, width = 0}) => !fileSize || width <= 0,
+  );
+  if (unreadable && (await isNearlyFull())) {
+    throw new StorageFull();
+  }
+  return assets;
+}
+
+export const photoLibrary: PhotoLibrary = {
+  async pick(use, limit) {
+    const response = await launchImageLibrary({
+      mediaType: 'photo',
+      selectionLimit: Math.min(limit, MOST_PHOTOS),
+      maxWidth: PICKED_EDGE[use],
+      maxHeight: PICKED_EDGE[use],
+      // Below 1, so that HEIC comes back as JPEG on iOS.
+      quality: 0.9,
+    });
+    let uris: string[] = [];
+    try {
+      const assets = await assetsOf(response);
+      // The file chooser of older Android versions knows no limit.
+      uris = assets.slice(0, limit).flatMap(({uri}) => uri ?? []);
+      return uris;
+    } finally {
+      await keepTemporaryPhotos(uris);
+    }
+  },
+};
