@@ -21,13 +21,19 @@ export interface ChoiceProps<Value> {
   onChange(value: Value): void;
 }
 
+interface Props<Value> extends ChoiceProps<Value> {
+  /** What each segment shows, where there is no room for both. */
+  show?: 'both' | 'label' | 'icon';
+}
+
 /** One choice out of two to four, side by side. */
 export function Segmented<Value>({
   label,
   options,
   value,
   onChange,
-}: ChoiceProps<Value>): ReactElement {
+  show = 'both',
+}: Props<Value>): ReactElement {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -38,13 +44,18 @@ export function Segmented<Value>({
           <Touchable
             key={String(option.value)}
             role="radio"
+            aria-label={option.label}
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
             style={[styles.segment, chosen && styles.chosen]}>
-            {option.icon && <Icon name={option.icon} size={18} tone={tone} />}
-            <Text bold={chosen} tone={tone} style={styles.label}>
-              {option.label}
-            </Text>
+            {option.icon && show !== 'label' && (
+              <Icon name={option.icon} size={18} tone={tone} />
+            )}
+            {show !== 'icon' && (
+              <Text bold={chosen} tone={tone} style={styles.label}>
+                {option.label}
+              </Text>
+            )}
           </Touchable>
         );
       })}

@@ -1,42 +1,64 @@
+import {widthInEms} from './textWidth';
+
 /** A character with the marks, skin tones and joined emoji that belong to it. */
 const CHARACTER =
   /[\u{1f1e6}-\u{1f1ff}]{2}|[^](?:\u200d[^]|[\u0300-\u036f]|[\u3099\u309a]|\u20e3|\ufe0f|[\u{1f3fb}-\u{1f3ff}])*/gu;
-const NARROW = /^[ -ɏ]/;
-const SHORT_NAME = {head: 36, tail: 12};
+/** In ems. */
+const SHORT_NAME = {start: 18, ending: 6};
 
-/** How many of the characters fit in a width, where a kanji is 2 and a Latin letter 1. */
-function countWithin(characters: readonly string[], width: number): number {
+/** How many of the characters fit in a width. */
+function countWithin(characters: readonly string[], ems: number): number {
   let used = 0;
   const firstOver = characters.findIndex(character => {
-    used += NARROW.test(character) ? 1 : 2;
-    return used > width;
+    used += Math.min(1, widthInEms(character));
+    return used > ems;
   });
   return firstOver < 0 ? characters.length : firstOver;
+}
+
+function cutAt(characters: readonly string[], index: number): [string, string] {
+  return [
+    characters.slice(0, index).join(''),
+    characters.slice(index).join(''),
+  ];
 }
 
 export function charactersOf(text: string): string[] {
   return text.match(CHARACTER) ?? [];
 }
 
-/** Splits off a name's ending, which is where volumes of a series differ. */
+/** Splits off a name's ending, which is where volumes of a series differ. It keeps whole words if it can. */
 export function splitEnding(
   name: string,
-  width: number,
+  ems: number,
 ): [start: string, ending: string] {
   const characters = charactersOf(name);
-  const cut = characters.length - countWithin([...characters].reverse(), width);
-  return [characters.slice(0, cut).join(''), characters.slice(cut).join('')];
+  const cut = characters.length - countWithin([...characters].reverse(), ems);
+  return cutAt(
+    characters,
+    Math.max(cut, characters.indexOf(' ', Math.max(0, cut - 1))),
+  );
+}
+
+/** Splits off as much as fits on a line, at a space if there is one. */
+export function splitLine(
+  name: string,
+  ems: number,
+): [line: string, rest: string] {
+  const characters = charactersOf(name);
+  const fitting = countWithin(characters, ems);
+  const space =
+    fitting < characters.length ? characters.lastIndexOf(' ', fitting) : -1;
+  const [line, rest] = cutAt(characters, space > 1 ? space : fitting);
+  return [line, rest.trimStart()];
 }
 
 /** A name short enough for a sentence, cut in the middle. */
 export function shortName(name: string): string {
-  if (name.length * 2 <= SHORT_NAME.head + SHORT_NAME.tail) {
+  if (name.length <= SHORT_NAME.start + SHORT_NAME.ending) {
     return name;
   }
-  const [start, ending] = splitEnding(name, SHORT_NAME.tail);
-  const characters = charactersOf(start);
-  const kept = countWithin(characters, SHORT_NAME.head);
-  return kept === characters.length
-    ? name
-    : `${characters.slice(0, kept).join('')}…${ending}`;
+  const [start, ending] = splitEnding(name, SHORT_NAME.ending);
+  const [kept, dropped] = splitLine(start, SHORT_NAME.start);
+  return dropped === '' ? name : `${kept}…${ending}`;
 }

@@ -36,6 +36,7 @@ export function Amounts({
   const label = tight
     ? ({size: 'tiny', tone: 'secondary'} as const)
     : {style: layout.fill};
+  const changeSize = tight ? 52 : Math.round(width / 5.7);
   const covered = received >= total;
   const tone = covered ? 'success' : 'warning';
   return (
@@ -79,7 +80,7 @@ export function Amounts({
           testID={covered ? 'change' : 'short'}
           tone={tone}
           text={formatYen(Math.abs(received - total))}
-          fontSize={covered ? (tight ? 52 : 64) : 32}
+          fontSize={covered ? changeSize : 32}
           maxWidth={width - LABEL_ROOM - PADDING}
         />
       </View>

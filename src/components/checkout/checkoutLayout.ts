@@ -8,10 +8,11 @@ import {
 import type {SafeWindow} from '../useSafeWindow';
 
 const MAX_COLUMN = 560;
-const MAX_KEY = 84;
+const MAX_KEY = 112;
 /** Two rows of quick amounts, four of digits, and Confirm. Side by side, the last column has five. */
 const KEY_ROWS = {stacked: 7, sideBySide: 5};
-const ROOMY_AMOUNTS_HEIGHT = 270;
+/** Stacked, the rest of the height goes to the amounts. */
+const KEYS_SHARE = 0.65;
 
 export interface KeySpacing {
   keyHeight: number;
@@ -32,7 +33,7 @@ export function checkoutLayout({width, height}: SafeWindow): CheckoutLayout {
   const free = height - HEADER_HEIGHT - gap;
   const rowHeight = sideBySide
     ? free / KEY_ROWS.sideBySide
-    : (free - ROOMY_AMOUNTS_HEIGHT + (tight ? 90 : 0)) / KEY_ROWS.stacked;
+    : (free * KEYS_SHARE) / KEY_ROWS.stacked;
   return {
     sideBySide,
     tight,

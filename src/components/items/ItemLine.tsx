@@ -2,8 +2,8 @@ import type {PropsWithChildren, ReactElement} from 'react';
 import {View} from 'react-native';
 import {layout} from '../../theme/layout';
 import {TOUCH} from '../../theme/metrics';
+import {shortName} from '../../utils/names';
 import {Text} from '../Text';
-import {ItemName} from './ItemName';
 import {ItemPicture} from './ItemPicture';
 
 interface Props {
@@ -25,7 +25,7 @@ export function ItemLine({
     <View style={layout.row}>
       <ItemPicture name={name} image={image} width={pictureSize} />
       <View style={layout.fill}>
-        <ItemName bold name={name} />
+        <Text bold>{shortName(name)}</Text>
         {detail !== undefined && (
           <Text size="small" tone="secondary">
             {detail}

@@ -1,21 +1,23 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {layout} from '../../theme/layout';
 import {splitEnding} from '../../utils/names';
 import {Text, type TextProps} from '../Text';
 
-const ENDING_WIDTH = 6;
+const ENDING_EMS = 3;
 
 interface Props extends Pick<TextProps, 'size' | 'tone' | 'bold'> {
   name: string;
 }
 
 /** One line that gives way in the middle, so that volumes of a series can be told apart. */
-export function ItemName({name, ...text}: Props): ReactElement {
+export const ItemName = memo(function Name({
+  name,
+  ...text
+}: Props): ReactElement {
   // No-break spaces, or a space at the cut would collapse.
-  const [start, ending] = splitEnding(
-    name.replace(/[ \t\r\n]/g, '\u00a0'),
-    ENDING_WIDTH,
+  const [start, ending] = splitEnding(name, ENDING_EMS).map(part =>
+    part.replace(/[ \t\r\n]/g, '\u00a0'),
   );
   return (
     <View accessible style={styles.line}>
@@ -27,7 +29,7 @@ export function ItemName({name, ...text}: Props): ReactElement {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: {flexDirection: 'row', flexShrink: 1, overflow: 'hidden'},

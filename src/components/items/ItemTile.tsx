@@ -9,11 +9,11 @@ import {themedStyles} from '../../theme/themedStyles';
 import {Pill} from '../Pill';
 import {Text} from '../Text';
 import {CountBadge} from './CountBadge';
-import {ItemName} from './ItemName';
 import {ItemPicture} from './ItemPicture';
 import {OfferButton, type OfferHandlers} from './OfferButton';
 import {StockStamp} from './StockStamp';
-import {fitsCaptionLine, type TileSize} from './tileGrid';
+import {fitsCaptionLine, nameEms, type TileSize} from './tileGrid';
+import {TileName} from './TileName';
 
 interface Props extends OfferHandlers {
   offer: Offer;
@@ -56,7 +56,7 @@ export function ItemTile({offer, size, ...button}: Props): ReactElement {
         )}
       </View>
       <View style={styles.caption}>
-        <ItemName name={name} size="small" tone={tone} />
+        <TileName name={name} ems={nameEms(size)} tone={tone} />
         <View style={styles.figures}>
           <Text bold tone={tone} numberOfLines={1} style={layout.shrink}>
             {price}
@@ -81,7 +81,12 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.card,
     boxShadow: SHADOW.card,
   },
-  caption: {flex: 1, justifyContent: 'center', paddingHorizontal: 7},
+  caption: {
+    flex: 1,
+    justifyContent: 'space-between',
+    paddingHorizontal: 7,
+    paddingVertical: 5,
+  },
   figures: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -9,7 +9,8 @@ import {widthInEms} from '../../utils/textWidth';
 const MIN_TILE = {phone: 92, tablet: 140};
 const PHONE_COLUMNS = 3;
 const TABLET_GRID = 560;
-const CAPTION_PADDING = {vertical: 12, horizontal: 16};
+const CAPTION_PADDING = {vertical: 10, horizontal: 16};
+const MIN_PICTURE_HEIGHT = 48;
 
 export interface TileSize {
   width: number;
@@ -22,20 +23,35 @@ export interface TileGrid extends TileSize {
   columns: number;
 }
 
-export function tileSize(width: number, fontScale: number): TileSize {
+export function tileSize(
+  width: number,
+  fontScale: number,
+  maxHeight: number = Infinity,
+): TileSize {
   const textScale = Math.min(fontScale, MAX_FONT_SCALE);
   const caption =
-    (lineHeightOf(TEXT_SIZE.small) + lineHeightOf(TEXT_SIZE.body)) * textScale;
+    Math.ceil(
+      (2 * lineHeightOf(TEXT_SIZE.small) + lineHeightOf(TEXT_SIZE.body)) *
+        textScale,
+    ) + CAPTION_PADDING.vertical;
+  const pictureHeight = Math.max(
+    MIN_PICTURE_HEIGHT,
+    Math.floor(Math.min(width, maxHeight - caption)),
+  );
   return {
     width,
-    pictureHeight: width,
-    height: Math.ceil(width + caption + CAPTION_PADDING.vertical),
+    pictureHeight,
+    height: pictureHeight + caption,
     textScale,
   };
 }
 
 /** Fills a width with equal tiles. Their size is fixed, so none moves when its contents change. */
-export function tileGrid(width: number, fontScale: number): TileGrid {
+export function tileGrid(
+  width: number,
+  fontScale: number,
+  maxHeight?: number,
+): TileGrid {
   const fitting = (tile: number): number =>
     Math.max(
       1,
@@ -49,9 +65,17 @@ export function tileGrid(width: number, fontScale: number): TileGrid {
           fitting(MIN_TILE.phone + 16),
         );
   return {
-    ...tileSize(Math.floor((width + GAP) / columns - GAP), fontScale),
+    ...tileSize(
+      Math.floor((width + GAP) / columns - GAP),
+      fontScale,
+      maxHeight,
+    ),
     columns,
   };
+}
+
+export function nameEms({width, textScale}: TileSize): number {
+  return (width - CAPTION_PADDING.horizontal) / (TEXT_SIZE.small * textScale);
 }
 
 export function fitsCaptionLine(

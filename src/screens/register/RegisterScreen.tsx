@@ -6,22 +6,19 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import type {OfferHandlers} from '../../components/items/OfferButton';
-import {ModeSwitch} from '../../components/ModeSwitch';
 import {StockSheet} from '../../components/stock/StockSheet';
 import {useSafeWindow} from '../../components/useSafeWindow';
 import {useBooth, useBoothStore} from '../../context/BoothContext';
 import {useServices} from '../../context/ServicesContext';
-import {useSetting} from '../../context/SettingsContext';
 import {useAnimationOn} from '../../context/useAnimationOn';
 import {found} from '../../domain/errors';
 import {layout} from '../../theme/layout';
-import {GAP, GUTTER, HEADER_HEIGHT} from '../../theme/metrics';
-import {MenuRegister} from '../menu/MenuRegister';
+import {HEADER_HEIGHT} from '../../theme/metrics';
 import {CartArea} from './CartArea';
 import {CART_SHEET_HEIGHT} from './CartSheet';
+import {Counter} from './Counter';
 import {FlyToCart, type Launcher} from './FlyToCart';
 import {registerLayout} from './registerLayout';
-import {Shelf} from './Shelf';
 import {useCartChangeNotice} from './useCartChangeNotice';
 import {useRingUp} from './useRingUp';
 
@@ -54,9 +51,8 @@ function useStayAwake(): void {
 }
 
 export function RegisterScreen(): ReactElement {
-  const [mode, setMode] = useState(useSetting('defaultMode'));
   const [adjustingId, setAdjustingId] = useState<string | null>(null);
-  const {panelWidth, shelfWidth, shelfHeight, cartIcon} =
+  const {panelWidth, shelfWidth, shelfHeight, short, cartIcon} =
     registerLayout(useSafeWindow());
   const {top, left} = useSafeAreaInsets();
   const booth = useBoothStore();
@@ -84,23 +80,17 @@ export function RegisterScreen(): ReactElement {
   if (!hasItems) {
     return <NothingToSell />;
   }
-  const shelf = {
-    width: shelfWidth,
-    height: shelfHeight,
-    onPick,
-    onAdjust: setAdjustingId,
-  };
+
   return (
     <View style={styles.register}>
       <View style={[layout.fill, panelWidth === 0 && styles.aboveSheet]}>
-        <View style={styles.modes}>
-          <ModeSwitch value={mode} onChange={setMode} />
-        </View>
-        {mode === 'menu' ? (
-          <MenuRegister {...shelf} />
-        ) : (
-          <Shelf mode={mode} {...shelf} />
-        )}
+        <Counter
+          width={shelfWidth}
+          height={shelfHeight}
+          short={short}
+          onPick={onPick}
+          onAdjust={setAdjustingId}
+        />
       </View>
       <CartArea panelWidth={panelWidth} />
       {animationOn && <FlyToCart ref={launcher} to={cartIcon} />}
@@ -114,5 +104,4 @@ export function RegisterScreen(): ReactElement {
 const styles = StyleSheet.create({
   register: {flex: 1, flexDirection: 'row', overflow: 'hidden'},
   aboveSheet: {marginBottom: CART_SHEET_HEIGHT},
-  modes: {paddingHorizontal: GUTTER, paddingVertical: GAP},
 });

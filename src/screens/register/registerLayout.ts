@@ -1,9 +1,15 @@
 import type {SafeWindow} from '../../components/useSafeWindow';
-import {GAP, HEADER_HEIGHT, tabBarHeight, TOUCH} from '../../theme/metrics';
+import {
+  GAP,
+  HEADER_HEIGHT,
+  SHORT_WINDOW,
+  tabBarHeight,
+  TOUCH,
+} from '../../theme/metrics';
 import {CART_SHEET_HEIGHT} from './CartSheet';
 import type {Point} from './FlyToCart';
 
-const PANEL = {fromWindow: 700, min: 300, max: 380, share: 0.34};
+const PANEL = {fromWindow: 700, min: 320, max: 380, share: 0.34};
 const MODE_SWITCH_HEIGHT = TOUCH + 2 + 2 * GAP;
 const CART_ICON = {fromLeft: 24, fromBottom: 92};
 
@@ -12,6 +18,8 @@ export interface RegisterLayout {
   panelWidth: number;
   shelfWidth: number;
   shelfHeight: number;
+  /** Too short for the mode switch and the category filter to have a row each. */
+  short: boolean;
   cartIcon: Point;
 }
 
@@ -24,6 +32,7 @@ export function registerLayout({width, height}: SafeWindow): RegisterLayout {
   const sceneHeight = height - HEADER_HEIGHT - tabBarHeight(height);
   return {
     panelWidth,
+    short: height < SHORT_WINDOW,
     shelfWidth: width - panelWidth,
     shelfHeight:
       sceneHeight - MODE_SWITCH_HEIGHT - (hasPanel ? 0 : CART_SHEET_HEIGHT),
