@@ -6,6 +6,7 @@ import {
 import {useMemo, type PropsWithChildren, type ReactElement} from 'react';
 import {StatusBar, useColorScheme} from 'react-native';
 import {
+  CARD_PADDING,
   FONT,
   GUTTER,
   MAX_FONT_SCALE,
@@ -37,7 +38,7 @@ function elementsTheme(mode: Scheme): CreateThemeOptions {
           ...noElementsShadow,
           margin: 0,
           marginBottom: 0,
-          padding: 14,
+          padding: CARD_PADDING,
           borderWidth: 0,
           borderRadius: RADIUS,
           backgroundColor: colors.card,

@@ -5,6 +5,7 @@ export const TOUCH_LARGE = 56;
 export const GUTTER = 12;
 export const GAP = 8;
 export const RADIUS = 12;
+export const CARD_PADDING = 14;
 export const HEADER_HEIGHT = 60;
 /** Forms and lists grow no wider than this. */
 export const READABLE_WIDTH = 680;
