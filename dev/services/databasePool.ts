@@ -1,5 +1,3 @@
-import {refuse} from '../../src/domain/errors';
-import {DATABASE_FILE} from '../../src/services/sqlite/SqlConnection';
 import {delay} from '../delay';
 
 /** SQLite keeps its files in a pool on OPFS. Each starts with a header that holds its real path. */
@@ -41,14 +39,16 @@ export async function poolReleased(): Promise<void> {
   }
 }
 
-/** Reads the database without SQLite, which may have refused to open it. */
-export async function readDatabaseFile(): Promise<ArrayBuffer> {
-  const path = `/${DATABASE_FILE}\0`;
+/** Reads without SQLite, which may have refused to open the file. Null when there is none. */
+export async function readPoolFile(
+  name: string,
+): Promise<Uint8Array<ArrayBuffer> | null> {
+  const path = `/${name}\0`;
   for (const handle of await poolFiles()) {
     const file = await handle.getFile();
     if ((await file.slice(0, path.length).text()) === path) {
-      return file.slice(HEADER_BYTES).arrayBuffer();
+      return new Uint8Array(await file.slice(HEADER_BYTES).arrayBuffer());
     }
   }
-  return refuse({code: 'notFound'});
+  return null;
 }

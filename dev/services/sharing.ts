@@ -1,6 +1,11 @@
+import {zipSync} from 'fflate';
+import {found} from '../../src/domain/errors';
 import type {Sharing} from '../../src/services/files';
 import {DATABASE_FILE} from '../../src/services/sqlite/SqlConnection';
-import {readDatabaseFile} from './databasePool';
+import {readPoolFile} from './databasePool';
+
+/** The latest sales may be in the write-ahead log alone. */
+const LOG_FILE = `${DATABASE_FILE}-wal`;
 
 const link = document.createElement('a');
 
@@ -23,6 +28,13 @@ export const sharing: Sharing = {
     };
   },
   async shareDatabase() {
-    download(new File([await readDatabaseFile()], DATABASE_FILE));
+    const database = found(await readPoolFile(DATABASE_FILE));
+    const log = await readPoolFile(LOG_FILE);
+    if (log) {
+      const archive = zipSync({[DATABASE_FILE]: database, [LOG_FILE]: log});
+      download(new File([archive], `${DATABASE_FILE}.zip`));
+    } else {
+      download(new File([database], DATABASE_FILE));
+    }
   },
 };
