@@ -25,3 +25,7 @@ export function formatYen(amount: number): string {
 export function formatYenDelta(amount: number): string {
   return withSign(amount, '¥', '+');
 }
+
+export function clamp(value: number, min: number, max: number): number {
+  return Math.max(min, Math.min(value, max));
+}

@@ -1,6 +1,15 @@
 import type {TFunction} from 'i18next';
 import {isGone, type Offer} from '../../domain/offer';
+import type {StockLevel} from '../../domain/stock';
 import {formatPrice} from '../../i18n/format';
+import type {Tone} from '../../theme/palette';
+
+export const STOCK_TONE: Record<StockLevel, Tone> = {
+  plenty: 'secondary',
+  low: 'warning',
+  reservedOnly: 'warning',
+  soldOut: 'danger',
+};
 
 export function stockLabel(t: TFunction, {level, available}: Offer): string {
   return isGone(level)

@@ -8,25 +8,16 @@ import {
   OfferButton,
   type OfferHandlers,
 } from '../../components/items/OfferButton';
-import {stockLabel} from '../../components/items/offerLabel';
+import {STOCK_TONE, stockLabel} from '../../components/items/offerLabel';
 import {Pill} from '../../components/Pill';
 import {Text} from '../../components/Text';
 import {isGone, type Offer} from '../../domain/offer';
-import type {StockLevel} from '../../domain/stock';
 import {formatPrice} from '../../i18n/format';
 import {layout} from '../../theme/layout';
 import {GUTTER, RADIUS, SHADOW} from '../../theme/metrics';
-import type {Tone} from '../../theme/palette';
 import {themedStyles} from '../../theme/themedStyles';
 
 export const OFFER_ROW_HEIGHT = 72;
-
-const STOCK_TONE: Record<StockLevel, Tone> = {
-  plenty: 'secondary',
-  low: 'warning',
-  reservedOnly: 'warning',
-  soldOut: 'danger',
-};
 
 export function OfferRow({
   offer,
