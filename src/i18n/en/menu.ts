@@ -1,1 +1,61 @@
-export const menu = {};
+export const menu = {
+  title: 'Menu setup',
+  image: 'Menu image',
+  strip: 'Not on the menu image',
+  setUp: 'Set up the menu',
+  unset: {
+    title: 'No menu image yet',
+    hint: 'Ring items up by tapping them on your own menu.',
+  },
+  missing: {
+    title: 'The menu image is missing',
+    hint: 'Choose it again, or sell from Grid or List.',
+    inSetup: 'The image file is missing. Choose it again with “Change image”.',
+  },
+  start: {
+    title: 'Start with your menu image',
+    hint: 'Choose the image, then drag a rectangle over each item on it.',
+  },
+  chooseImage: 'Choose an image',
+  changeImage: 'Change image',
+  chooseAnother: 'Choose another image',
+  remove: 'Remove the image',
+  removeDetail: 'Its rectangles go too. Your items stay.',
+  replace: {
+    title: 'Keep the rectangles?',
+    keep: 'Keep them',
+    keepDetail: 'The new image has the same layout.',
+    clear: 'Clear them',
+    clearDetail: 'Mark the items afresh.',
+  },
+  unplaced: {
+    title: 'Not placed: {{count}}',
+    hint: 'Drag over an item, or tap it below.',
+  },
+  allPlaced: {
+    title: 'Every item is placed',
+    hint: 'Tap a rectangle to move, resize or delete it.',
+  },
+  noItems: {
+    title: 'No items to place yet',
+    hint: 'Save the image, then add them on the Items tab.',
+  },
+  placeItem: 'Place {{name}}',
+  whichItem: 'Which item is this?',
+  rectangle: 'Rectangle for {{name}}, {{place}}',
+  place: '{{x}}% from the left, {{y}}% from the top, {{w}}% wide, {{h}}% high',
+  reassign: 'Change the item: {{name}}',
+  deleteRectangle: 'Delete the rectangle',
+  tool: {move: 'Move', resize: 'Size'},
+  switchTool: {move: 'Move: switch to size', resize: 'Size: switch to move'},
+  nudge: {
+    left: 'Move left',
+    right: 'Move right',
+    up: 'Move up',
+    down: 'Move down',
+    narrower: 'Narrower',
+    wider: 'Wider',
+    shorter: 'Shorter',
+    taller: 'Taller',
+  },
+};
