@@ -2,6 +2,8 @@
 const fs = require('node:fs');
 const path = require('node:path');
 const {chromium} = require('@playwright/test');
+require('tsx/cjs');
+const {launchOptions} = require('../test/browser/support/chromium');
 
 const ROOT = path.resolve(__dirname, '..');
 const SVG = fs.readFileSync(path.join(ROOT, 'src/assets/icon.svg'), 'utf8');
@@ -101,9 +103,7 @@ async function writeAndroidLegacyIcons(page) {
 }
 
 async function main() {
-  const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH,
-  });
+  const browser = await chromium.launch(launchOptions());
   const page = await browser.newPage();
   await writePng(page, 'src/assets/icon.png', ROUNDED, 192);
   await writeIosIcons(page);
