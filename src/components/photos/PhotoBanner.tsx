@@ -6,7 +6,7 @@ import {problemOf} from '../../domain/errors';
 import {describeError} from '../../i18n/describeError';
 import {Banner} from '../Banner';
 
-export function isDenial(error: unknown): boolean {
+function isDenial(error: unknown): boolean {
   const code = problemOf(error)?.code;
   return code === 'photosDenied' || code === 'cameraDenied';
 }

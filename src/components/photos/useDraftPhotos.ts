@@ -25,11 +25,11 @@ export interface DraftPhotos extends Pick<DraftImages, 'save'> {
   busy: boolean;
   /** Why the last attempt failed, for `PhotoBanner`. Null if it didn't. */
   error: unknown;
-  /** Copies the photo that `source` resolves with into app storage. Null if it gives none, or on failure. */
-  takeFrom(
-    source: () => Promise<string | undefined>,
-  ): Promise<StoredImage | null>;
-  /** `takeFrom` the photo library. */
+  /** Runs a step towards a photo, such as asking for the camera. A failure goes to `error`, and gives null. */
+  attempt<T>(step: () => Promise<T>): Promise<T | null>;
+  /** Copies a photo into app storage. */
+  keep(uri: string): Promise<StoredImage | null>;
+  /** Keeps a photo from the library. Null if none is chosen. */
   pick(): Promise<StoredImage | null>;
 }
 
@@ -43,25 +43,31 @@ export function useDraftPhotos(
   const [busy, setBusy] = useState(false);
   const [error, setError] = useState<unknown>(null);
 
-  const takeFrom: DraftPhotos['takeFrom'] = async source => {
+  async function attempt<T>(step: () => Promise<T>): Promise<T | null> {
+    setError(null);
     try {
-      setError(null);
-      const uri = await source();
-      setBusy(uri !== undefined);
-      return uri === undefined ? null : await images.keep(uri);
+      return await step();
     } catch (failure) {
       setError(failure);
       return null;
-    } finally {
-      setBusy(false);
     }
-  };
+  }
+
+  function copyIn(uri: string): Promise<StoredImage> {
+    setBusy(true);
+    return images.keep(uri).finally(() => setBusy(false));
+  }
 
   return {
     busy,
     error,
-    takeFrom,
-    pick: () => takeFrom(async () => (await photoLibrary.pick(use, 1))[0]),
+    attempt,
+    keep: uri => attempt(() => copyIn(uri)),
+    pick: () =>
+      attempt(async () => {
+        const [uri] = await photoLibrary.pick(use, 1);
+        return uri === undefined ? null : copyIn(uri);
+      }),
     save: images.save,
   };
 }

@@ -1,0 +1,88 @@
+import {useCallback, useRef, useState, type ReactElement} from 'react';
+import {View} from 'react-native';
+import DraggableFlatList, {
+  type DraggableFlatListProps,
+  type RenderItem,
+} from 'react-native-draggable-flatlist';
+import {useSafeWindow} from '../../../components/useSafeWindow';
+import {useServices} from '../../../context/ServicesContext';
+import {layout} from '../../../theme/layout';
+import {GAP, GUTTER, READABLE_WIDTH, TOUCH} from '../../../theme/metrics';
+import {DragHandle} from './DragHandle';
+import {
+  keyOfRow,
+  rowHeight,
+  windowedList,
+  type ItemListProps,
+} from './itemList';
+import {ItemRow} from './ItemRow';
+import {useReorder} from './useReorder';
+
+type DragValues = Parameters<
+  NonNullable<DraggableFlatListProps<string>['onAnimValInit']>
+>[0];
+
+/** The order is saved once the row has settled, so it settles fast. */
+const SPRING = {mass: 0.2, stiffness: 400, damping: 18, energyThreshold: 1e-4};
+
+export function SortableItemList({
+  itemIds,
+  header,
+  onOpen,
+  onMenu,
+}: ItemListProps): ReactElement {
+  const {haptics} = useServices();
+  const safeWindow = useSafeWindow();
+  const {order, drop, askWhere} = useReorder(itemIds);
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const dragValues = useRef<DragValues>(null);
+  const length = rowHeight(safeWindow.fontScale) + GAP;
+  const margin = Math.max(0, safeWindow.width - READABLE_WIDTH) / 2 + GUTTER;
+
+  const renderRow = useCallback<RenderItem<string>>(
+    ({item, drag, isActive}) => (
+      <ItemRow itemId={item} lifted={isActive} onOpen={onOpen} onMenu={onMenu}>
+        <DragHandle itemId={item} onDrag={drag} onTap={askWhere} />
+      </ItemRow>
+    ),
+    [askWhere, onMenu, onOpen],
+  );
+
+  return (
+    <DraggableFlatList
+      {...windowedList(safeWindow)}
+      containerStyle={layout.fill}
+      data={order}
+      keyExtractor={keyOfRow}
+      renderItem={renderRow}
+      getItemLayout={(_, index) => ({
+        length,
+        offset: headerHeight + length * index,
+        index,
+      })}
+      ListHeaderComponent={
+        <View
+          onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}>
+          {header}
+        </View>
+      }
+      // Only the column of handles drags. The rest of a row scrolls.
+      dragHitSlop={{right: -margin, width: TOUCH}}
+      animationConfig={SPRING}
+      // The list clears these only when its order changes. Left as they are, they throw off the next drag.
+      onAnimValInit={values => {
+        dragValues.current = values;
+      }}
+      onDragBegin={() => {
+        dragValues.current?.touchTranslate.set(0);
+        haptics.play('tap');
+      }}
+      onDragEnd={drag => {
+        if (drag.from === drag.to) {
+          dragValues.current?.activeIndexAnim.set(-1);
+        }
+        drop(drag);
+      }}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, type FlatListProps} from 'react-native';
+import type {SafeWindow} from '../../../components/useSafeWindow';
+import {layout} from '../../../theme/layout';
+import {GAP, MAX_FONT_SCALE} from '../../../theme/metrics';
+
+const ROW = {text: 62, padding: 18};
+
+export interface RowHandlers {
+  onOpen(itemId: string): void;
+  onMenu(itemId: string): void;
+}
+
+export interface ItemListProps extends RowHandlers {
+  itemIds: string[];
+  header: ReactElement;
+}
+
+/** Rows are all one height, so a list of any length is laid out without measuring. */
+export function rowHeight(fontScale: number): number {
+  const scale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+  return Math.ceil(ROW.text * scale) + ROW.padding;
+}
+
+const styles = StyleSheet.create({underHeader: {paddingTop: 0}});
+const CONTENT = [layout.page, layout.aboveFab, styles.underHeader];
+
+export function keyOfRow(itemId: string): string {
+  return itemId;
+}
+
+/** Draws only the rows near the view. */
+export function windowedList({
+  height,
+  fontScale,
+}: SafeWindow): Pick<
+  FlatListProps<string>,
+  | 'initialNumToRender'
+  | 'maxToRenderPerBatch'
+  | 'windowSize'
+  | 'contentContainerStyle'
+> {
+  return {
+    initialNumToRender: Math.floor(height / (rowHeight(fontScale) + GAP)),
+    maxToRenderPerBatch: 6,
+    windowSize: 5,
+    contentContainerStyle: CONTENT,
+  };
+}
