@@ -1,5 +1,6 @@
 import type {InlineConfig, Plugin, Rolldown} from 'vite';
 import {babelPass} from './babelPass.mts';
+import {BROWSER_LIBRARIES} from './browserLibraries.ts';
 import {lazyModules} from './lazyModules.mts';
 import {fromRoot} from './paths.mts';
 
@@ -10,46 +11,6 @@ const EXTENSIONS = [
   ...SOURCE_EXTENSIONS.map(extension => `.web${extension}`),
   ...SOURCE_EXTENSIONS,
   '.json',
-];
-
-/** Named up front, because Vite reloads the page when it discovers a library late. */
-const BROWSER_LIBRARIES = [
-  '@gorhom/bottom-sheet',
-  '@react-native-async-storage/async-storage',
-  '@react-native-vector-icons/material-design-icons/static',
-  '@react-navigation/bottom-tabs',
-  '@react-navigation/native',
-  '@react-navigation/native-stack',
-  '@rneui/base',
-  '@rneui/themed',
-  'base64-js',
-  'fflate',
-  'i18next',
-  'idb',
-  'papaparse',
-  'react',
-  'react/jsx-dev-runtime',
-  'react/jsx-runtime',
-  'react-dom/client',
-  'react-error-boundary',
-  'react-hook-form',
-  'react-i18next',
-  'react-native-calendars',
-  'react-native-draggable-flatlist',
-  'react-native-gesture-handler',
-  'react-native-gesture-handler/ReanimatedSwipeable',
-  'react-native-reanimated',
-  'react-native-safe-area-context',
-  'react-native-screens',
-  'react-native-svg',
-  'react-native-uuid',
-  'react-native-web',
-  'react-native-worklets',
-  'valibot',
-  'write-excel-file/universal-single-thread',
-  'zustand',
-  'zustand/react/shallow',
-  'zustand/vanilla',
 ];
 
 /** What Metro defines for every React Native bundle. */
