@@ -2,17 +2,16 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, View} from 'react-native';
 import {Button} from '../../../components/Button';
-import {Icon} from '../../../components/Icon';
 import {IconButton} from '../../../components/IconButton';
-import {ItemLine} from '../../../components/items/ItemLine';
-import {Touchable} from '../../../components/Touchable';
 import {useBooth} from '../../../context/BoothContext';
 import {found} from '../../../domain/errors';
 import {draggedRect, type Point} from '../../../domain/hotspots';
-import {GAP, GUTTER, RADIUS, TOUCH} from '../../../theme/metrics';
+import {layout} from '../../../theme/layout';
+import {GAP, GUTTER, RADIUS} from '../../../theme/metrics';
 import {themedStyles} from '../../../theme/themedStyles';
 import type {Hotspot, Rect} from '../../../types/records';
 import {describeRect} from './describeRect';
+import {ItemChip} from './ItemChip';
 
 const STEP = 0.02;
 const NUDGES = {
@@ -48,9 +47,7 @@ export function SpotTools({
 }: Props): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {name, image} = useBooth(({catalog}) =>
-    found(catalog.get(hotspot.itemId)),
-  );
+  const item = useBooth(({catalog}) => found(catalog.get(hotspot.itemId)));
   const [tool, setTool] = useState<keyof typeof NUDGES>('move');
 
   const nudge = (by: Point): void => {
@@ -66,14 +63,13 @@ export function SpotTools({
   return (
     <View style={styles.tools}>
       <View style={styles.row}>
-        <Touchable
-          aria-label={t('menu.reassign', {name})}
-          onPress={() => onReassign()}
-          style={styles.item}>
-          <ItemLine name={name} image={image} pictureSize={36}>
-            <Icon name="menu-down" tone="secondary" />
-          </ItemLine>
-        </Touchable>
+        <ItemChip
+          item={item}
+          icon="menu-down"
+          aria-label={t('menu.reassign', {name: item.name})}
+          onPress={onReassign}
+          style={layout.fill}
+        />
         <IconButton
           once
           icon="trash-can-outline"
@@ -114,16 +110,6 @@ export function SpotTools({
 const useStyles = themedStyles(colors => ({
   tools: {gap: GAP, paddingHorizontal: GUTTER},
   row: {flexDirection: 'row', alignItems: 'center', gap: 3},
-  item: {
-    flex: 1,
-    minHeight: TOUCH,
-    justifyContent: 'center',
-    paddingLeft: 5,
-    borderWidth: 1,
-    borderRadius: RADIUS,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
   tool: {flex: 1, paddingHorizontal: 0},
   nudge: {borderRadius: RADIUS, backgroundColor: colors.primarySoft},
 }));

@@ -1,14 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, View} from 'react-native';
-import {Icon} from '../../../components/Icon';
-import {ItemLine} from '../../../components/items/ItemLine';
+import {FlatList, StyleSheet, View} from 'react-native';
 import {Text} from '../../../components/Text';
-import {Touchable} from '../../../components/Touchable';
 import {useBooth} from '../../../context/BoothContext';
-import {GAP, GUTTER, RADIUS, TOUCH} from '../../../theme/metrics';
-import {themedStyles} from '../../../theme/themedStyles';
+import {GAP, GUTTER} from '../../../theme/metrics';
 import type {Item} from '../../../types/records';
+import {ItemChip} from './ItemChip';
 
 interface Props {
   items: readonly Item[];
@@ -23,7 +20,6 @@ export function UnplacedList({
   onPlace,
 }: Props): ReactElement {
   const {t} = useTranslation();
-  const styles = useStyles();
   const hasItems = useBooth(booth => booth.items.some(item => !item.hidden));
   const whenNone = hasItems ? 'allPlaced' : 'noItems';
   const state = items.length > 0 ? 'unplaced' : whenNone;
@@ -45,15 +41,13 @@ export function UnplacedList({
         horizontal={horizontal}
         data={items}
         renderItem={({item}) => (
-          <Touchable
-            once
+          <ItemChip
+            item={item}
+            icon="plus"
             aria-label={t('menu.placeItem', {name: item.name})}
             onPress={() => onPlace(item)}
-            style={[styles.item, horizontal ? styles.inRow : styles.inColumn]}>
-            <ItemLine name={item.name} image={item.image} pictureSize={36}>
-              <Icon name="plus" size={20} />
-            </ItemLine>
-          </Touchable>
+            style={horizontal ? styles.inRow : styles.inColumn}
+          />
         )}
         windowSize={5}
         contentContainerStyle={styles.inset}
@@ -62,19 +56,9 @@ export function UnplacedList({
   );
 }
 
-const useStyles = themedStyles(colors => ({
+const styles = StyleSheet.create({
   list: {flexShrink: 1, gap: GAP},
   inset: {paddingHorizontal: GUTTER},
-  item: {
-    minHeight: TOUCH,
-    justifyContent: 'center',
-    paddingLeft: 5,
-    paddingRight: GAP,
-    borderWidth: 1,
-    borderRadius: RADIUS,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
-  inRow: {width: 220, marginRight: GAP},
+  inRow: {width: 196, marginRight: GAP},
   inColumn: {marginBottom: GAP},
-}));
+});

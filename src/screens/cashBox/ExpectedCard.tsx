@@ -1,0 +1,104 @@
+import {Card, Divider} from '@rneui/themed';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {Icon} from '../../components/Icon';
+import {ListRow} from '../../components/ListRow';
+import {Text} from '../../components/Text';
+import {useToday} from '../../context/useToday';
+import {wentThroughBox, type CashBalance} from '../../domain/cashBox';
+import {dayOf} from '../../domain/time';
+import {formatMoment} from '../../i18n/format';
+import {layout} from '../../theme/layout';
+import type {CashFloat, CashMove} from '../../types/cashBox';
+import {formatYen, formatYenDelta} from '../../utils/numbers';
+import {AmountRow} from './AmountRow';
+import {FloatEditor} from './FloatEditor';
+import {PrepaymentSheet} from './PrepaymentSheet';
+
+interface Props {
+  float: CashFloat;
+  moves: readonly CashMove[];
+  balance: CashBalance;
+}
+
+/** How the expected cash adds up, with the ways to put it right. */
+export function ExpectedCard({float, moves, balance}: Props): ReactElement {
+  const {t} = useTranslation();
+  const today = useToday();
+  const [open, setOpen] = useState<
+    'prepayments' | 'correct' | 'restart' | null
+  >(null);
+  const close = (): void => setOpen(null);
+  const prepayments = moves.filter(move => move.reservationId !== null);
+  const ticked = prepayments.filter(move => wentThroughBox(move, prepayments));
+  return (
+    <Card>
+      {dayOf(float.at) < today && <Banner message={t('cashBox.oldFloat')} />}
+      <Text size="small" tone="secondary">
+        {t('cashBox.since', {time: formatMoment(t, float.at, today)})}
+      </Text>
+      <AmountRow label={t('cashBox.float')} amount={formatYen(float.amount)} />
+      <AmountRow
+        label={t('cashBox.taken')}
+        amount={formatYenDelta(balance.taken)}
+      />
+      {balance.givenBack > 0 && (
+        <AmountRow
+          label={t('cashBox.givenBack')}
+          amount={formatYenDelta(-balance.givenBack)}
+        />
+      )}
+      {prepayments.length > 0 && (
+        <AmountRow
+          label={t('cashBox.prepaidInBox')}
+          amount={formatYenDelta(balance.prepaidInBox)}
+        />
+      )}
+      <Divider />
+      <AmountRow
+        strong
+        label={t('cashBox.expected')}
+        amount={formatYen(balance.expected)}
+      />
+      {prepayments.length > 0 && (
+        <ListRow
+          once
+          icon="format-list-checks"
+          label={t('cashBox.prepayments')}
+          detail={t('cashBox.ticked', {
+            ticked: ticked.length,
+            all: prepayments.length,
+          })}
+          onPress={() => setOpen('prepayments')}>
+          <Icon name="chevron-right" tone="secondary" />
+        </ListRow>
+      )}
+      <View style={layout.row}>
+        <Button
+          once
+          kind="soft"
+          title={t('cashBox.correct')}
+          onPress={() => setOpen('correct')}
+          style={layout.fill}
+        />
+        <Button
+          once
+          kind="soft"
+          title={t('cashBox.restart')}
+          onPress={() => setOpen('restart')}
+          style={layout.fill}
+        />
+      </View>
+      {open === 'prepayments' && (
+        <PrepaymentSheet moves={prepayments} onClose={close} />
+      )}
+      {open === 'correct' && (
+        <FloatEditor correcting={float.amount} onClose={close} />
+      )}
+      {open === 'restart' && <FloatEditor onClose={close} />}
+    </Card>
+  );
+}
