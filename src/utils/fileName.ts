@@ -5,7 +5,8 @@ import {charactersOf} from './names';
 const MAX_TITLE_BYTES = 200;
 const FALLBACK_TITLE = 'Kanbai';
 /** What some file system or URL reads as syntax, what can't be seen, and what reorders text. */
-const UNSAFE = /[\s\\/:*?"<>|#%\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]+/gu;
+const UNSAFE = /[\s\\/:*?"<>|#%\p{Cc}\u202a-\u202e\u2066-\u2069]+/gu;
+const HALF_A_CHARACTER = /^[\ud800-\udfff]$/;
 /** A leading dot hides a file. */
 const LOOSE_ENDS = /^[. ]+|[. ]+$/g;
 
@@ -23,6 +24,9 @@ function truncate(title: string): string {
 
 /** `Winter market_2027-01-10.csv`. Valid on every file system, whatever the title holds. */
 export function fileName(title: string, day: Day, extension: string): string {
-  const safe = truncate(title.replace(UNSAFE, ' ')).replace(LOOSE_ENDS, '');
+  const whole = [...title]
+    .filter(part => !HALF_A_CHARACTER.test(part))
+    .join('');
+  const safe = truncate(whole.replace(UNSAFE, ' ')).replace(LOOSE_ENDS, '');
   return `${safe || FALLBACK_TITLE}_${day}.${extension}`;
 }

@@ -8,9 +8,9 @@ import {Text} from '../../components/Text';
 import {useBooth} from '../../context/BoothContext';
 import {useServices} from '../../context/ServicesContext';
 import {useAction} from '../../context/useAction';
-import {createExporter} from '../../services/export/createExporter';
 import {writeExport} from '../../services/export/writeExport';
 import {EXPORT_FORMATS, type ExportFormat} from '../../services/Exporter';
+import type {OutgoingFile} from '../../services/files';
 import {layout} from '../../theme/layout';
 import {usePalette} from '../../theme/themedStyles';
 import type {IconName} from '../../types/icons';
@@ -43,14 +43,15 @@ export function ExportSheet({onClose}: {onClose(): void}): ReactElement {
   const [progress, setProgress] = useState<number | null>(null);
   const idle = progress === null;
 
+  async function makeFile(format: ExportFormat): Promise<OutgoingFile> {
+    const {createExporter} =
+      await import('../../services/export/createExporter');
+    const services = {store, sharing, exporter: createExporter(t)};
+    return writeExport(services, eventId, format, setProgress);
+  }
   const exportAs = useAction(async (format: ExportFormat) => {
     setProgress(0);
-    const file = await writeExport(
-      {store, sharing, exporter: createExporter(t)},
-      eventId,
-      format,
-      setProgress,
-    ).finally(onClose);
+    const file = await makeFile(format).finally(onClose);
     await file.share();
   });
 

@@ -1,5 +1,6 @@
 import type {TFunction} from 'i18next';
 import {DENOMINATIONS, valueOfPiles} from '../../../domain/cashBox';
+import {differenceOf} from '../../../domain/closing';
 import type {EventSnapshot} from '../../../types/booth';
 import type {CashCount} from '../../../types/cashBox';
 import {formatYen} from '../../../utils/numbers';
@@ -28,11 +29,7 @@ export function cashCountsTable(
     [words.float, ({float}) => yenCell(float)],
     [words.expected, ({expected}) => yenCell(expected)],
     [words.counted, ({piles}) => yenCell(valueOfPiles(piles))],
-    [
-      words.difference,
-      ({piles, expected}) =>
-        numberCell(valueOfPiles(piles) - expected, 'yenDelta'),
-    ],
+    [words.difference, count => numberCell(differenceOf(count), 'yenDelta')],
     ...DENOMINATIONS.map(pileColumn),
   ]);
 }
