@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {layout} from '../../theme/layout';
-import {useListCard} from '../sales/listCard';
+import {useListCard} from '../../components/listCard';
 
 interface Props<Row> {
   rows: readonly Row[];

@@ -12,7 +12,7 @@ import {layout} from '../../../theme/layout';
 import {GAP, TOUCH_LARGE} from '../../../theme/metrics';
 import type {Day, Sale} from '../../../types/records';
 import {formatYen} from '../../../utils/numbers';
-import {useListCard} from '../listCard';
+import {useListCard} from '../../../components/listCard';
 
 interface Props {
   sale: Sale;

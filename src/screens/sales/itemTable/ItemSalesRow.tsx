@@ -7,7 +7,7 @@ import {isSet} from '../../../domain/stock';
 import {GAP} from '../../../theme/metrics';
 import type {Item} from '../../../types/records';
 import {formatCount, formatYen} from '../../../utils/numbers';
-import {useListCard} from '../listCard';
+import {useListCard} from '../../../components/listCard';
 import type {ItemColumns} from './itemColumns';
 import {TableLine} from './TableLine';
 

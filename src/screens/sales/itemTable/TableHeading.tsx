@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {Text} from '../../../components/Text';
 import {GUTTER} from '../../../theme/metrics';
 import {mapValues} from '../../../utils/collections';
-import {useListCard} from '../listCard';
+import {useListCard} from '../../../components/listCard';
 import type {ItemColumns} from './itemColumns';
 import {TableLine} from './TableLine';
 

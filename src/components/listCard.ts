@@ -1,5 +1,5 @@
-import {CARD_PADDING, RADIUS} from '../../theme/metrics';
-import {themedStyles} from '../../theme/themedStyles';
+import {CARD_PADDING, RADIUS} from '../theme/metrics';
+import {themedStyles} from '../theme/themedStyles';
 
 /** A virtualized list has no single view to make a card of, so each row draws its own slice. */
 export const useListCard = themedStyles(colors => ({
