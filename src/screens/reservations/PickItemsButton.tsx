@@ -1,0 +1,45 @@
+import {useState, type ReactElement} from 'react';
+import {Button} from '../../components/Button';
+import {ItemPicker} from '../../components/items/ItemPicker';
+import {useBooth} from '../../context/BoothContext';
+import type {Catalog, Line} from '../../types/records';
+import type {OnStep} from './useStepFeedback';
+
+interface Props {
+  title: string;
+  lines: readonly Line[];
+  stock: Catalog;
+  onStep: OnStep;
+}
+
+/** Opens the item pictures, where each tap adds one to the order. */
+export function PickItemsButton({
+  title,
+  lines,
+  stock,
+  onStep,
+}: Props): ReactElement {
+  const items = useBooth(booth => booth.items);
+  const [picking, setPicking] = useState(false);
+  return (
+    <>
+      <Button
+        once
+        kind="soft"
+        icon="plus"
+        title={title}
+        onPress={() => setPicking(true)}
+      />
+      {picking && (
+        <ItemPicker
+          title={title}
+          items={items}
+          catalog={stock}
+          lines={lines}
+          onPick={item => onStep({itemId: item.id, delta: 1})}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </>
+  );
+}
