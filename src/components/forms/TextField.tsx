@@ -73,7 +73,8 @@ export function TextField({
         search && {backgroundColor: colors.card},
         Boolean(error) && {borderColor: colors.danger},
       ]}
-      inputStyle={props.multiline && styles.multiline}
+      // Always an array: Elements lets a bare undefined replace the theme's style.
+      inputStyle={[props.multiline && styles.multiline]}
       {...props}
     />
   );
