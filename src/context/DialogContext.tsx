@@ -20,6 +20,8 @@ export interface Question<Value extends string> {
   title: string;
   message?: string;
   choices: readonly Choice<Value>[];
+  /** Lists even a single choice, which would otherwise be a confirmation. */
+  menu?: boolean;
   cancelLabel?: string;
 }
 

@@ -23,7 +23,7 @@ export function QuestionDialog(): ReactElement | null {
     cancelLabel = t('common.cancel'),
     answer,
   } = question;
-  const only = choices.length === 1 ? choices[0] : undefined;
+  const only = choices.length === 1 && !question.menu ? choices[0] : undefined;
   const buttons = only && (
     <View style={layout.row}>
       <Button

@@ -1,3 +1,20 @@
 import type {settings as english} from '../en/settings';
 
-export const settings: typeof english = {};
+export const settings: typeof english = {
+  title: '設定',
+  defaultMode: 'レジの最初の表示',
+  animation: 'アニメーション',
+  animationHint: 'タップした頒布物がカートへ飛びます。',
+  animationReduced: '端末が動きを減らす設定の間は止まります。',
+  language: '言語 / Language',
+  about: 'Kanbaiについて',
+  aboutHint: 'プライバシー・バージョン・ライセンス',
+  version: 'バージョン {{version}}',
+  noData: 'データは一切収集しません',
+  noDataDetail:
+    'イベント・写真・売上・取り置きは、ご自身で書き出しやバックアップを共有しない限り、この端末の外へ出ません。アカウント登録も通信もありません。',
+  free: '無料・広告なし',
+  freeDetail: '課金も、売上からの手数料もありません。',
+  fonts: 'フォントのライセンス',
+  libraries: 'オープンソースライセンス',
+};
