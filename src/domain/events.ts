@@ -4,6 +4,7 @@ import type {
   ItemDraft,
   StoredImage,
 } from '../types/records';
+import {indexById} from '../utils/collections';
 import {found, refuse} from './errors';
 import {optionalText, requiredText} from './input';
 import {isDay} from './time';
@@ -33,6 +34,9 @@ export function checkMenu(
     )
   ) {
     refuse({code: 'notAnImage'});
+  }
+  if (indexById(hotspots).size < hotspots.length) {
+    refuse({code: 'recordsDisagree'});
   }
   for (const {itemId, x, y, w, h} of hotspots) {
     found(catalog.get(itemId));

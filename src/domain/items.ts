@@ -11,6 +11,9 @@ export function cleanItem(
   catalog: ReadonlyMap<string, ItemDraft>,
 ): ItemDraft {
   if (isSet(draft)) {
+    if (draft.initialStock !== 0) {
+      refuse({code: 'setHasNoStock', name: draft.name});
+    }
     checkLines(draft.parts);
     const nested = draft.parts
       .map(part => found(catalog.get(part.itemId)))
@@ -23,7 +26,7 @@ export function cleanItem(
     id: draft.id,
     name: requiredText(draft.name),
     price: checkWhole(draft.price, MAX_PRICE),
-    initialStock: checkWhole(draft.initialStock, isSet(draft) ? 0 : MAX_STOCK),
+    initialStock: checkWhole(draft.initialStock, MAX_STOCK),
     image: draft.image,
     category: draft.category,
     adultOnly: draft.adultOnly,

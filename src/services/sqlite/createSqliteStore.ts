@@ -13,12 +13,13 @@ import {reservationTables} from './reservationTables';
 import {saleTables} from './saleTables';
 import {createSql} from './sql';
 import type {SqlConnection} from './SqlConnection';
-import {inTransaction} from './transaction';
+import {withTransactions} from './transaction';
 
 export function createSqliteStore(
-  connection: SqlConnection,
+  driver: SqlConnection,
   clock: Clock = deviceClock,
 ): RegisterStore {
+  const connection = withTransactions(driver);
   const sql = createSql(connection);
   const tables: Tables = {
     ...eventTables(sql),
@@ -43,13 +44,14 @@ export function createSqliteStore(
     );
   }
 
-  /** Nothing is written to a damaged file. Checking at the first write keeps the start quick however large the file is. */
+  /** Nothing is written to a damaged or newer file. Checking at the first write keeps the start quick however large the file is. */
   async function write<T>(job: (tables: Tables) => Promise<T>): Promise<T> {
     if (!isKnownSound) {
+      await prepareDatabase(connection);
       await checkSound(connection);
       isKnownSound = true;
     }
-    return inTransaction(connection, () => job(tables));
+    return connection.inTransaction(() => job(tables));
   }
 
   return createRegisterStore(

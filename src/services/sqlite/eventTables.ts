@@ -38,6 +38,11 @@ const SUMMARIES = `
   GROUP BY events.id
   ORDER BY date DESC, created_at DESC, events.rowid DESC`;
 
+const IMAGES = `
+  SELECT DISTINCT image
+  FROM (SELECT event_id, image FROM items UNION ALL SELECT id, menu_image FROM events)
+  WHERE image IS NOT NULL`;
+
 function toEvent(row: EventRow): BoothEvent {
   return {
     id: row.id,
@@ -98,12 +103,9 @@ export function eventTables(sql: Sql): EventTables {
     deleteEvent: id => sql.run('DELETE FROM events WHERE id = ?', id),
 
     async listImages(eventId) {
-      const rows = await sql.all<{image: string}>(
-        `SELECT DISTINCT image
-         FROM (SELECT event_id, image FROM items UNION ALL SELECT id, menu_image FROM events)
-         WHERE image IS NOT NULL AND event_id = coalesce(?, event_id)`,
-        eventId,
-      );
+      const rows = await (eventId === null
+        ? sql.all<{image: string}>(IMAGES)
+        : sql.all<{image: string}>(`${IMAGES} AND event_id = ?`, eventId));
       return rows.map(row => row.image);
     },
 

@@ -1,7 +1,7 @@
 import {refuse} from '../../domain/errors';
 import {MIGRATIONS} from './migrations';
 import type {SqlConnection} from './SqlConnection';
-import {inTransaction} from './transaction';
+import type {TransactingConnection} from './transaction';
 
 /** With a single connection, WAL needs no shared memory and no lock per statement. It has to come before the first read. */
 export const LOCKING_PRAGMA = 'PRAGMA locking_mode = EXCLUSIVE';
@@ -52,7 +52,7 @@ export async function checkSound(connection: SqlConnection): Promise<void> {
 
 /** Looks at the file before anything is written, so that one that can't be used stays as it is. */
 export async function prepareDatabase(
-  connection: SqlConnection,
+  connection: TransactingConnection,
 ): Promise<void> {
   await connection.execute(LOCKING_PRAGMA);
   const upgrade = MIGRATIONS.slice(await readFormat(connection)).flat();
@@ -63,7 +63,7 @@ export async function prepareDatabase(
     await connection.execute(pragma);
   }
   if (upgrade.length > 0) {
-    await inTransaction(connection, async () => {
+    await connection.inTransaction(async () => {
       for (const statement of upgrade) {
         await connection.execute(statement);
       }
