@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useFormState, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, StyleSheet, View} from 'react-native';
+import {Keyboard, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {useBooth} from '../../context/BoothContext';
 import {useServices} from '../../context/ServicesContext';
@@ -9,7 +9,8 @@ import {useToast} from '../../context/ToastContext';
 import {useAction} from '../../context/useAction';
 import {isUncounted, parsePiles, readPiles} from '../../domain/closing';
 import {layout} from '../../theme/layout';
-import {CARD_PADDING} from '../../theme/metrics';
+import {CARD_PADDING, RADIUS} from '../../theme/metrics';
+import {themedStyles} from '../../theme/themedStyles';
 import type {CashCount} from '../../types/cashBox';
 import {useCardSpace} from '../sales/useCardSpace';
 import {CountFigures} from './CountFigures';
@@ -26,6 +27,7 @@ interface Props {
 
 export function CountFooter({form, expected, lastCount}: Props): ReactElement {
   const {t} = useTranslation();
+  const styles = useStyles();
   const {store} = useServices();
   const toast = useToast();
   const {width} = useCardSpace();
@@ -46,7 +48,7 @@ export function CountFooter({form, expected, lastCount}: Props): ReactElement {
   );
 
   return (
-    <View testID="count" style={oneRow ? layout.row : layout.stack}>
+    <View style={oneRow ? layout.row : layout.stack}>
       <View style={styles.figures}>
         <CountFigures
           expected={expected}
@@ -66,4 +68,11 @@ export function CountFooter({form, expected, lastCount}: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({figures: {paddingLeft: CARD_PADDING}});
+const useStyles = themedStyles(colors => ({
+  figures: {
+    paddingHorizontal: CARD_PADDING,
+    paddingVertical: 5,
+    borderRadius: RADIUS,
+    backgroundColor: colors.primarySoft,
+  },
+}));

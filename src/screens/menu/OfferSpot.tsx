@@ -19,6 +19,7 @@ import {Outline} from './Outline';
 
 /** The room that the stamp and the pills need at full size. */
 const MARKS = {width: 104, height: 56, minScale: 0.4};
+const NARROW_SPOT = 56;
 
 /** Shrinks with a small rectangle, so that no mark seems to belong to a neighbour. */
 function Marks({offer, frame}: {offer: Offer; frame: Size}): ReactElement {
@@ -70,7 +71,10 @@ export const OfferSpot = memo(function Spot({
         height={frame.height}
         look={offer.qty > 0 ? 'bold' : 'faint'}
       />
-      <CountBadge count={offer.qty} style={styles.badge} />
+      <CountBadge
+        count={offer.qty}
+        style={frame.width < NARROW_SPOT ? styles.smallBadge : styles.badge}
+      />
     </OfferButton>
   );
 });
@@ -89,4 +93,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   badge: {top: -8, right: -2},
+  smallBadge: {top: -10, right: -6, transform: [{scale: 0.75}]},
 });
