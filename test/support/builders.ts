@@ -5,6 +5,7 @@ import type {
   Item,
   ItemDraft,
   Line,
+  Reservation,
   ReservationDraft,
   Tally,
 } from '../../src/types/records';
@@ -79,6 +80,20 @@ export function storedItem(
     hidden: false,
     ...itemDraft(id, fields),
     tally: {...EMPTY_TALLY, ...tally},
+  };
+}
+
+export function storedReservation(
+  id: string,
+  order: Order,
+  fields: Partial<Reservation> = {},
+): Reservation {
+  return {
+    ...reservationDraft(id, order),
+    status: 'waiting',
+    createdAt: {instant: 0, utcOffset: 0},
+    handedOverAt: null,
+    ...fields,
   };
 }
 

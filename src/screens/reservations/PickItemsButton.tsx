@@ -2,15 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {ItemPicker} from '../../components/items/ItemPicker';
 import {useBooth} from '../../context/BoothContext';
-import type {Catalog, Line} from '../../types/records';
-import type {OnStep} from './useStepFeedback';
-
-interface Props {
-  title: string;
-  lines: readonly Line[];
-  stock: Catalog;
-  onStep: OnStep;
-}
+import type {OrderProps} from './OrderLines';
 
 /** Opens the item pictures, where each tap adds one to the order. */
 export function PickItemsButton({
@@ -18,7 +10,7 @@ export function PickItemsButton({
   lines,
   stock,
   onStep,
-}: Props): ReactElement {
+}: OrderProps & {title: string}): ReactElement {
   const items = useBooth(booth => booth.items);
   const [picking, setPicking] = useState(false);
   return (

@@ -28,7 +28,7 @@ export function useCancelReservation(
         : {
             title: t('reservations.cancel.title'),
             message: t('reservations.cancel.message', {label}),
-            confirmLabel: t('reservations.cancel.action'),
+            confirmLabel: t('reservations.cancel.confirm'),
           };
     const cancelLabel = t('reservations.cancel.keep');
     if (await dialogs.confirm({...words, cancelLabel, destructive: true})) {

@@ -2,7 +2,8 @@ import {useMemo} from 'react';
 import {useController, useForm, type UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useBooth} from '../../../context/BoothContext';
-import {stepLines} from '../../../domain/orderSteps';
+import {useTapFeedback} from '../../../context/useTapFeedback';
+import {stepLines, type Step} from '../../../domain/orderSteps';
 import {catalogWithout} from '../../../domain/posting';
 import {
   quoteReservation,
@@ -10,7 +11,6 @@ import {
   type Standing,
 } from '../../../domain/reservations';
 import type {Catalog, Line} from '../../../types/records';
-import {useStepFeedback, type OnStep} from '../useStepFeedback';
 
 export interface ReservationValues {
   customerLabel: string;
@@ -25,7 +25,7 @@ interface Editing {
   stock: Catalog;
   quote: Quote;
   linesError: string | undefined;
-  step: OnStep;
+  step(step: Step): void;
   prepaid: boolean;
   setPrepaid(prepaid: boolean): void;
 }
@@ -33,6 +33,7 @@ interface Editing {
 export function useReservationForm({reservation, payment}: Standing): Editing {
   const {t} = useTranslation();
   const catalog = useBooth(booth => booth.catalog);
+  const withFeedback = useTapFeedback();
   const stock = useMemo(
     () => catalogWithout(catalog, reservation, payment),
     [catalog, payment, reservation],
@@ -61,9 +62,10 @@ export function useReservationForm({reservation, payment}: Standing): Editing {
       catalog,
     ),
     linesError: fieldState.error?.message,
-    step: useStepFeedback(step =>
-      lines.onChange(stepLines(getValues('lines'), step, stock)),
-    ),
+    step: step =>
+      withFeedback(() =>
+        lines.onChange(stepLines(getValues('lines'), step, stock)),
+      ),
     prepaid: prepaid.value,
     setPrepaid: prepaid.onChange,
   };

@@ -10,19 +10,23 @@ import {useSafeWindow} from '../../../components/useSafeWindow';
 import {totalOf, unitsOf} from '../../../domain/lines';
 import {layout} from '../../../theme/layout';
 import {GAP, SHORT_WINDOW, TEXT_SIZE} from '../../../theme/metrics';
-import type {PricedLine} from '../../../types/records';
+import type {PricedLine, Reservation} from '../../../types/records';
 import type {OnHandOver} from './useHandOver';
 
 const ROOMY_TOTAL = 40;
 
 interface Props {
   due: readonly PricedLine[];
-  prepaid: boolean;
+  reservation: Reservation;
   onHandOver: OnHandOver;
 }
 
 /** What to take, and the buttons that finish the hand-over. */
-export function PaymentBar({due, prepaid, onHandOver}: Props): ReactElement {
+export function PaymentBar({
+  due,
+  reservation: {prepaid, lines},
+  onHandOver,
+}: Props): ReactElement {
   const {t} = useTranslation();
   const {width, height} = useSafeWindow();
   const [checkingOut, setCheckingOut] = useState(false);
@@ -40,7 +44,9 @@ export function PaymentBar({due, prepaid, onHandOver}: Props): ReactElement {
           <Banner
             accent="success"
             icon="cash-check"
-            message={t('reservations.counter.nothingDue')}
+            message={t('reservations.counter.nothingDue', {
+              units: t('common.units', {count: unitsOf(lines)}),
+            })}
           />
         ) : (
           <Card containerStyle={styles.total}>

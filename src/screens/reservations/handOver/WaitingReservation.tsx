@@ -60,7 +60,7 @@ export function WaitingReservation({
           {needsAgeCheck([...lines, ...extras.lines], catalog) && <AgeBanner />}
           <PaymentBar
             due={linesDue(reservation, extras.lines, catalog)}
-            prepaid={prepaid}
+            reservation={reservation}
             onHandOver={onHandOver}
           />
         </>

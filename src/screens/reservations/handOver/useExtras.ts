@@ -1,21 +1,22 @@
 import {useState} from 'react';
 import {useBooth} from '../../../context/BoothContext';
+import {useTapFeedback} from '../../../context/useTapFeedback';
 import {followCatalog} from '../../../domain/cart';
 import {atCurrentPrices} from '../../../domain/lines';
-import {stepExtras} from '../../../domain/orderSteps';
+import {stepExtras, type Step} from '../../../domain/orderSteps';
 import type {Line, PricedLine, Reservation} from '../../../types/records';
-import {useStepFeedback, type OnStep} from '../useStepFeedback';
 
 export interface Extras {
   lines: readonly PricedLine[];
   /** The names of extras that no longer fit, since an edit reserved their copies. */
   reduced: readonly string[];
-  step: OnStep;
+  step(step: Step): void;
 }
 
 /** The hand-over's own cart. It lives as long as the screen, and never touches the walk-up cart. */
 export function useExtras(reservation: Reservation): Extras {
   const catalog = useBooth(booth => booth.catalog);
+  const withFeedback = useTapFeedback();
   const [wanted, setWanted] = useState<readonly Line[]>([]);
   const {lines, changes} = followCatalog(
     atCurrentPrices(wanted, catalog),
@@ -24,8 +25,9 @@ export function useExtras(reservation: Reservation): Extras {
   return {
     lines,
     reduced: changes.map(change => change.name),
-    step: useStepFeedback(step =>
-      setWanted(stepExtras(reservation, lines, step, catalog)),
-    ),
+    step: step =>
+      withFeedback(() =>
+        setWanted(stepExtras(reservation, lines, step, catalog)),
+      ),
   };
 }

@@ -33,7 +33,7 @@ export function useHandOver(
     // Before the write, or the warning for an earlier hand-over would flash up.
     setOrder(sent);
     const sale = await store.handOver(id, sent).catch(error => {
-      setOrder(order);
+      setOrder(null);
       throw error;
     });
     const change = sale?.change ?? 0;

@@ -1,12 +1,10 @@
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {ReservationStatusPill} from '../../../components/ReservationStatusPill';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {useBooth} from '../../../context/BoothContext';
 import {formatLines, formatMoment} from '../../../i18n/format';
-import {layout} from '../../../theme/layout';
 import {
   CARD_PADDING,
   GAP,
@@ -17,6 +15,7 @@ import {
 import {themedStyles} from '../../../theme/themedStyles';
 import type {Day} from '../../../types/records';
 import {shortName} from '../../../utils/names';
+import {LabelAndStatus} from '../LabelAndStatus';
 import {RowActions, type RowProps} from './RowActions';
 
 export const ReservationRow = memo(function Row({
@@ -29,23 +28,20 @@ export const ReservationRow = memo(function Row({
   const items = useBooth(booth => formatLines(t, lines, booth.catalog));
   const waiting = status === 'waiting';
   const tone = waiting ? 'text' : 'secondary';
-  const struck = status === 'cancelled' && styles.struck;
   return (
     <View testID="reservation" style={styles.card}>
       <Touchable
         once
         onPress={() => row.onOpen(row.reservation)}
         style={[styles.summary, waiting && styles.aboveActions]}>
-        <View style={layout.spread}>
-          <Text bold size="title" tone={tone} style={[layout.shrink, struck]}>
-            {shortName(customerLabel)}
-          </Text>
-          <ReservationStatusPill
-            status={status}
-            time={handedOverAt && formatMoment(t, handedOverAt, today)}
-          />
-        </View>
-        <Text tone={tone} numberOfLines={3} style={struck}>
+        <LabelAndStatus
+          size="title"
+          tone={tone}
+          label={shortName(customerLabel)}
+          status={status}
+          time={handedOverAt && formatMoment(t, handedOverAt, today)}
+        />
+        <Text tone={tone} numberOfLines={3}>
           {items}
         </Text>
         {note !== null && (
@@ -68,5 +64,4 @@ const useStyles = themedStyles(colors => ({
   },
   summary: {gap: 2, paddingHorizontal: CARD_PADDING, paddingVertical: GUTTER},
   aboveActions: {paddingBottom: 4},
-  struck: {textDecorationLine: 'line-through'},
 }));

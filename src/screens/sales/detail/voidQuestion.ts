@@ -6,22 +6,17 @@ import type {Reservation, Sale, VoidCause} from '../../../types/records';
 import {shortName} from '../../../utils/names';
 import {formatYen} from '../../../utils/numbers';
 
-/** How much to give back, and what becomes of the copies and the reservation. */
+/** What becomes of the copies and the reservation when the money goes back. */
 function refundOutcome(
   t: TFunction,
   sale: Sale,
   reservation: Reservation | null,
 ): string {
-  const money =
-    sale.total > 0
-      ? t('reservations.sale.giveBack', {amount: formatYen(sale.total)})
-      : t('reservations.sale.nothingBack');
   if (!reservation) {
-    return `${money}\n${t('reservations.sale.restock')}`;
+    return t('reservations.sale.restock');
   }
   const fate = reservation.status === 'waiting' ? 'staysWaiting' : 'waitsAgain';
   return [
-    money,
     t(`reservations.sale.${fate}`, {
       label: shortName(reservation.customerLabel),
     }),
@@ -37,19 +32,22 @@ export function voidQuestion(
   sale: Sale,
   reservation: Reservation | null,
 ): Question<VoidCause> {
-  const title = t('reservations.sale.question');
+  const amount = formatYen(sale.total);
   const outcome = refundOutcome(t, sale, reservation);
   if (!reservation || !needsVoidCause(reservation)) {
     const label = t('reservations.sale.confirm');
     return {
-      title,
+      title:
+        sale.total > 0
+          ? t('reservations.sale.refundQuestion', {amount})
+          : t('reservations.sale.question'),
       message: outcome,
       choices: [{value: 'refunded', label, destructive: true}],
       cancelLabel: t('reservations.sale.keep'),
     };
   }
   return {
-    title,
+    title: t('reservations.sale.question'),
     message: t('reservations.sale.whatHappened', {
       label: shortName(reservation.customerLabel),
     }),
@@ -58,7 +56,7 @@ export function voidQuestion(
         value: 'refunded',
         icon: 'cash-refund',
         label: t('reservations.sale.refunded'),
-        detail: outcome,
+        detail: `${t('reservations.sale.giveBack', {amount})}\n${outcome}`,
         destructive: true,
       },
       {
