@@ -1,4 +1,4 @@
-import {found, refuse} from '../../src/domain/errors';
+import {found} from '../../src/domain/errors';
 import {mergeHours, sumTotals} from '../../src/domain/totals';
 import type {
   CashTables,

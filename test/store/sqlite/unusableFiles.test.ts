@@ -58,11 +58,11 @@ function fingerprints(folder: string) {
 
 async function expectUntouchedBy(
   folder: string,
-  use: (store: RegisterStore) => Promise<void>,
+  attempt: (store: RegisterStore) => Promise<void>,
 ) {
   const before = fingerprints(folder);
   const connection = connectToSqlite(join(folder, DATABASE_FILE));
-  await use(createSqliteStore(connection));
+  await attempt(createSqliteStore(connection));
   expect(fingerprints(folder)).toEqual(before);
   connection.close();
 }
