@@ -2,6 +2,7 @@ import {Card, Divider} from '@rneui/themed';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {AmountRow} from '../../components/AmountRow';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Icon} from '../../components/Icon';
@@ -12,9 +13,8 @@ import {wentThroughBox, type CashBalance} from '../../domain/cashBox';
 import {dayOf} from '../../domain/time';
 import {formatMoment} from '../../i18n/format';
 import {layout} from '../../theme/layout';
+import {TEXT_SIZE} from '../../theme/metrics';
 import type {CashFloat, CashMove} from '../../types/cashBox';
-import {formatYen, formatYenDelta} from '../../utils/numbers';
-import {AmountRow} from './AmountRow';
 import {FloatEditor} from './FloatEditor';
 import {PrepaymentSheet} from './PrepaymentSheet';
 
@@ -40,28 +40,38 @@ export function ExpectedCard({float, moves, balance}: Props): ReactElement {
       <Text size="small" tone="secondary">
         {t('cashBox.since', {time: formatMoment(t, float.at, today)})}
       </Text>
-      <AmountRow label={t('cashBox.float')} amount={formatYen(float.amount)} />
+      <AmountRow
+        label={t('cashBox.float')}
+        amount={float.amount}
+        fontSize={TEXT_SIZE.large}
+      />
       <AmountRow
         label={t('cashBox.taken')}
-        amount={formatYenDelta(balance.taken)}
+        signed
+        amount={balance.taken}
+        fontSize={TEXT_SIZE.large}
       />
       {balance.givenBack > 0 && (
         <AmountRow
           label={t('cashBox.givenBack')}
-          amount={formatYenDelta(-balance.givenBack)}
+          signed
+          amount={-balance.givenBack}
+          fontSize={TEXT_SIZE.large}
         />
       )}
       {prepayments.length > 0 && (
         <AmountRow
           label={t('cashBox.prepaidInBox')}
-          amount={formatYenDelta(balance.prepaidInBox)}
+          signed
+          amount={balance.prepaidInBox}
+          fontSize={TEXT_SIZE.large}
         />
       )}
-      <Divider />
+      <Divider width={1} />
       <AmountRow
-        strong
+        tone="text"
         label={t('cashBox.expected')}
-        amount={formatYen(balance.expected)}
+        amount={balance.expected}
       />
       {prepayments.length > 0 && (
         <ListRow

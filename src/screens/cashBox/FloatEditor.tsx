@@ -2,6 +2,8 @@ import {Card} from '@rneui/themed';
 import {useState, type ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AmountRow} from '../../components/AmountRow';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {FormField} from '../../components/forms/FormField';
@@ -19,8 +21,7 @@ import {isUncounted, parsePiles, readPiles} from '../../domain/closing';
 import {parseWhole} from '../../domain/input';
 import {MAX_AMOUNT} from '../../domain/limits';
 import {totalsOn} from '../../domain/totals';
-import {formatYen} from '../../utils/numbers';
-import {AmountRow} from './AmountRow';
+import {layout} from '../../theme/layout';
 import {PileFields, useCashForm} from './PileFields';
 
 const WAYS = ['amount', 'piles'] as const;
@@ -72,13 +73,14 @@ export function FloatEditor({correcting, onClose}: Props): ReactElement {
         title={title}
         onBack={close}
         footer={
-          <>
-            {way === 'piles' && (
-              <AmountRow
-                strong
-                label={t('common.total')}
-                amount={piles ? formatYen(valueOfPiles(piles)) : '—'}
-              />
+          <View style={layout.row}>
+            {way === 'piles' && piles && (
+              <View style={styles.total}>
+                <AmountRow
+                  label={t('common.total')}
+                  amount={valueOfPiles(piles)}
+                />
+              </View>
             )}
             <Button
               once
@@ -86,8 +88,9 @@ export function FloatEditor({correcting, onClose}: Props): ReactElement {
               title={t('common.save')}
               disabled={way === 'piles' && isUncounted(counts)}
               onPress={save}
+              style={layout.fill}
             />
-          </>
+          </View>
         }>
         <Text tone="secondary">{t(`cashBox.${job}.hint`)}</Text>
         {job === 'startFloat' && soldToday && (
@@ -121,3 +124,5 @@ export function FloatEditor({correcting, onClose}: Props): ReactElement {
     </Layer>
   );
 }
+
+const styles = StyleSheet.create({total: {flex: 2, paddingHorizontal: 4}});

@@ -31,7 +31,7 @@ export function PastCounts({
         const {word, accent} = verdictOn(differenceOf(count));
         return (
           <View key={count.id} testID="past-count" style={layout.stack}>
-            <Divider />
+            <Divider width={1} />
             <View style={layout.row}>
               <Text bold style={layout.fill}>
                 {formatMoment(t, count.at, today)}

@@ -81,5 +81,5 @@ export function PileFields({form}: {form: CashForm}): ReactElement {
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', gap: GAP},
   cell: {flexGrow: 1, width: '40%'},
-  subtotal: {paddingRight: GAP},
+  subtotal: {paddingLeft: 3, paddingRight: 6},
 });

@@ -12,20 +12,27 @@ import {Pill} from '../../components/Pill';
 import {useOffer} from '../../context/useOffer';
 import type {Size} from '../../domain/hotspots';
 import {isGone, type Offer} from '../../domain/offer';
+import {TEXT_SIZE} from '../../theme/metrics';
 import type {Hotspot} from '../../types/records';
 import {clamp} from '../../utils/numbers';
+import {widthInEms} from '../../utils/textWidth';
 import {frameOf} from './frame';
 import {Outline} from './Outline';
 
 /** The room that the stamp and the pills need at full size. */
-const MARKS = {width: 104, height: 56, minScale: 0.4};
+const MARKS = {padding: 24, maxWidth: 104, height: 56, minScale: 0.4};
 const NARROW_SPOT = 56;
 
 /** Shrinks with a small rectangle, so that no mark seems to belong to a neighbour. */
 function Marks({offer, frame}: {offer: Offer; frame: Size}): ReactElement {
   const {t} = useTranslation();
+  const stock = stockLabel(t, offer);
+  const fullWidth = Math.min(
+    MARKS.maxWidth,
+    widthInEms(stock) * TEXT_SIZE.large + MARKS.padding,
+  );
   const scale = clamp(
-    Math.min(frame.width / MARKS.width, frame.height / MARKS.height),
+    Math.min(frame.width / fullWidth, frame.height / MARKS.height),
     MARKS.minScale,
     1,
   );
@@ -40,9 +47,7 @@ function Marks({offer, frame}: {offer: Offer; frame: Size}): ReactElement {
       {offer.adultOnly && (
         <Pill accent="danger" label={t('common.adultOnly')} />
       )}
-      {offer.level === 'low' && (
-        <Pill accent="warning" label={stockLabel(t, offer)} />
-      )}
+      {offer.level === 'low' && <Pill accent="warning" label={stock} />}
     </View>
   );
 }

@@ -5,12 +5,15 @@ import {mapValues} from '../../utils/collections';
 import {clamp} from '../../utils/numbers';
 
 const TILE = {min: 88, max: 140};
+/** Part of the next tile stays in view, to show that the strip scrolls. */
+const TILE_SHARE_OF_SIDE = 0.7;
 const CARD = {width: 164, height: 64};
 
-export type StripLayout =
-  | {edge: 'side'; tile: TileSize}
-  /** With no room for tiles, the strip holds low cards. */
-  | {edge: 'bottom'; tile: TileSize | Size};
+export interface StripLayout {
+  edge: 'side' | 'bottom';
+  /** With too little height for tiles, the strip holds low cards. */
+  tile: TileSize | Size;
+}
 
 export interface MenuLayout {
   picture: Size;
@@ -29,8 +32,8 @@ export function menuLayout(
   if (!hasStrip) {
     return {picture: fitWithin(image, {width, height}), strip: null};
   }
-  const tileWithin = (room: number): TileSize =>
-    tileSize(Math.floor(clamp(room, TILE.min, TILE.max)), fontScale);
+  const tileWithin = (room: number, maxHeight?: number): TileSize =>
+    tileSize(Math.floor(clamp(room, TILE.min, TILE.max)), fontScale, maxHeight);
   const smallest = tileWithin(0);
   const card = mapValues(CARD, side => side * Math.max(1, smallest.textScale));
   const beside = fitWithin(image, {width: width - TILE.min - GUTTER, height});
@@ -39,7 +42,11 @@ export function menuLayout(
     height: height - card.height - GAP,
   });
   if (beside.width >= above.width) {
-    const tile = tileWithin(width - beside.width - GUTTER);
+    const room = width - beside.width - GUTTER;
+    const tile =
+      room >= card.width && height < 2 * smallest.height
+        ? card
+        : tileWithin(room, height * TILE_SHARE_OF_SIDE);
     return {picture: beside, strip: {edge: 'side', tile}};
   }
   const caption = smallest.height - smallest.pictureHeight;
