@@ -54,9 +54,13 @@ export function OpenEventProvider({
     store
       .listReservations(booth.getState().event.id)
       .then(reservations => booth.setState({reservations}), toast.showError);
-    return store.subscribe(change =>
-      booth.setState(state => applyChange(state, change)),
-    );
+    return store.subscribe(change => {
+      // A backup can bring the same id back with other records.
+      if (change.eventDeleted && change.eventId === booth.getState().event.id) {
+        setCurrent(null);
+      }
+      booth.setState(state => applyChange(state, change));
+    });
   }, [booth, store, toast]);
 
   const open = useCallback<EventOpener>(

@@ -39,6 +39,7 @@ export type Problem =
     }
   | {code: 'quantityLimit' | 'totalLimit'; max: number}
   | {code: 'fileTooLarge'; maxBytes: number}
+  | {code: 'backupBreaksRule'; name: string; rule: Problem}
   | {
       code:
         | 'notFound'
@@ -62,6 +63,9 @@ export type Problem =
         | 'backupForeign'
         | 'backupTruncated'
         | 'backupDamaged'
+        | 'backupWrapped'
+        | 'backupRepacked'
+        | 'backupTooLarge'
         | 'backupNewer';
     };
 

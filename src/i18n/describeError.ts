@@ -17,6 +17,10 @@ export function describeProblem(t: TFunction, problem: Problem): string {
       ? t('problems.restReserved', {message, count: reserved})
       : message;
   }
+  if (problem.code === 'backupBreaksRule') {
+    const rule = describeProblem(t, problem.rule);
+    return t('problems.backupBreaksRule', {name, rule});
+  }
   if (problem.code === 'fileTooLarge') {
     return t('problems.fileTooLarge', {
       max: formatCount(Math.round(problem.maxBytes / MEGABYTE)),

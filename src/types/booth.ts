@@ -48,6 +48,7 @@ export interface EventSnapshot extends EventRecords, Booth {
 export interface BoothChange {
   eventId: string;
   event?: BoothEvent;
+  eventDeleted?: boolean;
   /** New and changed items only. */
   items?: readonly Item[];
   removedItemId?: string;

@@ -1,1 +1,36 @@
-export const backup = {};
+export const backup = {
+  title: 'Backup and restore',
+  hint: 'Keep a copy, or move to another device',
+  one: 'Back up…',
+  save: 'Save a backup',
+  saveText:
+    'Your data lives only on this device. A backup is one file with your events, photos, sales and reservations. For a single event, use its menu in the event list.',
+  saveAll: 'Back up all events…',
+  nothing: 'There are no events to back up yet.',
+  fileOfAll: 'Kanbai backup',
+  fileOfOne: 'Kanbai backup {{name}}',
+  restore: 'Restore from a backup',
+  restoreText:
+    'You see what the file holds first. Its events are added to yours, and nothing is overwritten. A file can be up to {{max}} MB.',
+  choose: 'Choose a backup file…',
+  wait: 'Keep the app open.',
+  progress: {
+    writing: 'Making the backup',
+    reading: 'Checking the backup',
+    restoring: 'Restoring',
+  },
+  failed: 'Nothing was restored',
+  contents: 'In this backup',
+  savedAt: 'Saved {{day}} at {{time}}',
+  photos_one: '{{figure}} photo',
+  photos_other: '{{figure}} photos',
+  sales_one: '{{figure}} sale',
+  sales_other: '{{figure}} sales',
+  reservations_one: '{{figure}} reservation',
+  reservations_other: '{{figure}} reservations',
+  asCopy: 'Already here, so it comes in as a copy.',
+  confirm_one: 'Restore {{count}} event',
+  confirm_other: 'Restore {{count}} events',
+  restored_one: '{{count}} event restored',
+  restored_other: '{{count}} events restored',
+};

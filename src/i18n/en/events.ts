@@ -11,7 +11,7 @@ export const events = {
   kinds_other: '{{count}} items',
   sold: '{{units}} sold',
   actions: 'Actions for {{name}}',
-  copyName: '{{name}} (copy)',
+  copyMark: ' (copy)',
   name: 'Event name',
   date: 'Date',
   venue: 'Venue',

@@ -48,9 +48,18 @@ export const problems = {
     'The data file is damaged. Kanbai has not reset it. Share a copy to keep it safe.',
   databaseNewer:
     'This data was saved by a newer Kanbai. Update the app to open it. Nothing has been changed.',
-  backupForeign: 'That file is not a Kanbai backup.',
+  backupForeign:
+    'That file is not a Kanbai backup. Choose the .zip file that Kanbai saved.',
   backupTruncated: 'That backup is incomplete. Copy or download it again.',
-  backupDamaged: 'That backup is damaged.',
+  backupDamaged: 'That backup is damaged. Try another copy of it.',
+  backupWrapped:
+    'That zip holds another zip. Unpack it and choose the backup inside.',
+  backupRepacked:
+    'That zip has a password, unusual packing or several backups inside. Choose the file as Kanbai saved it.',
+  backupTooLarge:
+    'That is more than one backup can hold. Back up events one at a time, from each event’s menu.',
+  backupBreaksRule:
+    'That backup can’t be used, because a record of {{name}} breaks a rule. ({{rule}})',
   backupNewer:
     'That backup was made by a newer Kanbai. Update the app to restore it.',
   storageFull:

@@ -13,7 +13,7 @@ export const events: typeof english = {
   kinds_other: '頒布物{{count}}種類',
   sold: '{{units}}点',
   actions: '{{name}}のメニュー',
-  copyName: '{{name}}（コピー）',
+  copyMark: '（コピー）',
   name: 'イベント名',
   date: '開催日',
   venue: '会場',

@@ -52,10 +52,19 @@ export const problems: typeof english = {
     'データファイルが壊れています。初期化はしていません。コピーを共有して保管してください。',
   databaseNewer:
     '新しいバージョンのKanbaiで保存されたデータです。アプリを更新してください。データはそのままです。',
-  backupForeign: 'Kanbaiのバックアップではないファイルです。',
+  backupForeign:
+    'Kanbaiのバックアップではないファイルです。Kanbaiで保存した.zipファイルを選んでください。',
   backupTruncated:
     'バックアップが途中で切れています。もう一度コピーしてください。',
-  backupDamaged: 'バックアップが壊れています。',
+  backupDamaged: 'バックアップが壊れています。別のコピーをお試しください。',
+  backupWrapped:
+    'zipの中に別のzipが入っています。展開して、中のバックアップを選んでください。',
+  backupRepacked:
+    'パスワード付き、特殊な圧縮形式、または複数のバックアップをまとめたzipは読めません。保存したままのファイルを選んでください。',
+  backupTooLarge:
+    '1つのバックアップに入る量を超えています。イベントのメニューから1件ずつバックアップしてください。',
+  backupBreaksRule:
+    '「{{name}}」に正しくない記録があるため、このバックアップは使えません。（{{rule}}）',
   backupNewer:
     '新しいバージョンのKanbaiで作られたバックアップです。アプリを更新してください。',
   storageFull:

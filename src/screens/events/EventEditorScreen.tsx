@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Screen} from '../../components/Screen';
 import {useEvents} from '../../context/useEvents';
 import {useToday} from '../../context/useToday';
+import {nameOfCopy} from '../../domain/eventCopy';
 import type {ScreenProps} from '../../types/routes';
 import {EventForm} from './EventForm';
 
@@ -29,7 +30,7 @@ export function EventEditorScreen({
       events={events}
       initial={{
         name: original
-          ? t('events.copyName', {name: original.name})
+          ? nameOfCopy(original.name, t('events.copyMark'))
           : (edited?.name ?? ''),
         date: edited?.date ?? today,
         venue: model?.venue ?? '',

@@ -3,6 +3,7 @@ import {FlatList} from 'react-native';
 import {useToday} from '../../context/useToday';
 import {layout} from '../../theme/layout';
 import type {EventSummary} from '../../types/booth';
+import {useBackUp} from '../backup/useBackUp';
 import {EventRow} from './EventRow';
 import {useEventActions} from './useEventActions';
 
@@ -12,17 +13,21 @@ export function EventList({
   events: readonly EventSummary[];
 }): ReactElement {
   const today = useToday();
-  const act = useEventActions();
+  const {backUp, progressSheet} = useBackUp();
+  const act = useEventActions(backUp);
   return (
-    <FlatList
-      data={events}
-      keyExtractor={event => event.id}
-      renderItem={({item}) => (
-        <EventRow event={item} isToday={item.date === today} onAction={act} />
-      )}
-      initialNumToRender={7}
-      windowSize={5}
-      contentContainerStyle={[layout.page, layout.aboveFab]}
-    />
+    <>
+      <FlatList
+        data={events}
+        keyExtractor={event => event.id}
+        renderItem={({item}) => (
+          <EventRow event={item} isToday={item.date === today} onAction={act} />
+        )}
+        initialNumToRender={7}
+        windowSize={5}
+        contentContainerStyle={[layout.page, layout.aboveFab]}
+      />
+      {progressSheet}
+    </>
   );
 }

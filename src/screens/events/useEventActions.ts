@@ -10,14 +10,17 @@ import {releaseImages} from '../../services/releaseImages';
 import type {EventSummary} from '../../types/booth';
 import {shortName} from '../../utils/names';
 import {formatCount} from '../../utils/numbers';
+import type {BackUp} from '../backup/useBackUp';
 
-export type EventAction = 'open' | 'menu' | 'edit' | 'duplicate' | 'delete';
+export type EventAction =
+  'open' | 'menu' | 'edit' | 'duplicate' | 'backUp' | 'delete';
 export type EventActor = (action: EventAction, event: EventSummary) => void;
 
 export function eventChoices(t: TFunction): Choice<EventAction>[] {
   return [
     {value: 'edit', label: t('common.edit'), icon: 'pencil-outline'},
     {value: 'duplicate', label: t('common.duplicate'), icon: 'content-copy'},
+    {value: 'backUp', label: t('backup.one'), icon: 'tray-arrow-up'},
     {
       value: 'delete',
       label: t('common.delete'),
@@ -36,7 +39,7 @@ function describeLoss(t: TFunction, event: EventSummary): string {
   });
 }
 
-export function useEventActions(): EventActor {
+export function useEventActions(backUp: BackUp['backUp']): EventActor {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const services = useServices();
@@ -63,6 +66,7 @@ export function useEventActions(): EventActor {
     },
     edit: ({id}) => navigation.navigate('EventEditor', {eventId: id}),
     duplicate: ({id}) => navigation.navigate('EventEditor', {duplicateOf: id}),
+    backUp: ({id, name}) => backUp([id], t('backup.fileOfOne', {name})),
     async delete(event) {
       const confirmed = await dialogs.confirm({
         title: t('events.delete.title', {name: shortName(event.name)}),

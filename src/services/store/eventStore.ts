@@ -58,7 +58,7 @@ export function createEventStore({read, write}: Access): EventStore {
       write(async ({tables, announce}) => {
         const images = await tables.listImages(eventId);
         await tables.deleteEvent(eventId);
-        announce({eventId});
+        announce({eventId, eventDeleted: true});
         return images;
       }),
 
