@@ -3,6 +3,7 @@ import {refuse} from '../../domain/errors';
 import {imagesOf} from '../../domain/eventCopy';
 import type {EventRecords} from '../../types/booth';
 import type {Moment} from '../../types/records';
+import {yieldToUi} from '../../utils/batches';
 import type {IncomingFile} from '../files';
 import {
   checkedManifest,
@@ -69,6 +70,7 @@ export async function readBackup(
     imagesOf(records).forEach(name => allow('photo', find(name).size));
     events.push(records);
     onProgress?.(events.length / eventCount);
+    await yieldToUi();
   }
   return {savedAt, events, readPhoto: name => unpackEntry(file, find(name))};
 }

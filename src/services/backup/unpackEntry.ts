@@ -6,6 +6,9 @@ import {dataOffsetOf, type ZipEntry} from './zipDirectory';
 /** Deflated bytes can swell a thousandfold, so they are read in smaller pieces. */
 const READ_BYTES = {stored: 1024 * 1024, deflated: 32 * 1024};
 
+/** More than the longest deflate block that is held back until it is whole. */
+const HELD_BACK_BYTES = 128 * 1024;
+
 interface Sink {
   push(chunk: Uint8Array, isLast: boolean): void;
 }
@@ -51,6 +54,10 @@ export async function unpackEntry(
   };
   const sink = packing === 'deflated' ? inflatingInto(collector) : collector;
   for (let done = 0; done < packedSize; done += READ_BYTES[packing]) {
+    // Bytes that unpack to nothing would pile up inside the inflater.
+    if (done > 2 * filled + HELD_BACK_BYTES) {
+      refuse({code: 'backupDamaged'});
+    }
     const length = Math.min(READ_BYTES[packing], packedSize - done);
     sink.push(
       await file.read(start + done, length),
