@@ -117,7 +117,7 @@ describe('names', () => {
 });
 
 test('a long export reports progress, and loses no row between batches', async () => {
-  const {sales, hours} = auditEvent(generateBooth({sales: 9_000}));
+  const {sales, hours} = auditEvent(generateBooth({sales: 12_000}));
   const {exporter} = await exportingBooth([]);
   const steps: number[] = [];
   const rows = readCsv(

@@ -187,7 +187,7 @@ test('a set has the revenue, and its parts show how they sold', async () => {
   ]);
   expect(column(workbook['Sale lines'], 'Sold for')).toEqual([null, 'Rin']);
   expect(workbook['By owner']).toEqual([
-    {'Sold for': 'This booth', Units: 1, Revenue: 900},
+    {'Sold for': 'Our booth', Units: 1, Revenue: 900},
     {'Sold for': 'Rin', Units: 1, Revenue: 500},
   ]);
 });

@@ -11,7 +11,6 @@ export const sales = {
   hour: '{{hour}}:00',
   chart: 'Revenue by hour on {{day}}: {{hours}}',
   byOwner: 'By owner',
-  ownBooth: 'This booth',
   view: 'Breakdown',
   items: {
     title: 'By item',

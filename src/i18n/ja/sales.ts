@@ -13,7 +13,6 @@ export const sales: typeof english = {
   hour: '{{hour}}時',
   chart: '{{day}}の時間帯別の売上：{{hours}}',
   byOwner: '委託元ごと',
-  ownBooth: '自スペース',
   view: '内訳',
   items: {
     title: '頒布物ごと',

@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
+import {Icon} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {Sheet} from '../../components/overlays/Sheet';
 import {ProgressBar} from '../../components/ProgressBar';
@@ -68,8 +69,9 @@ export function ExportSheet({onClose}: {onClose(): void}): ReactElement {
             icon={ICONS[format]}
             label={t(`exporting.formats.${format}.name`)}
             detail={t(`exporting.formats.${format}.holds`)}
-            onPress={() => exportAs(format)}
-          />
+            onPress={() => exportAs(format)}>
+            <Icon name="chevron-right" tone="secondary" />
+          </ListRow>
         ))
       ) : (
         <Working fraction={progress} />

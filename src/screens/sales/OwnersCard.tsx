@@ -12,7 +12,7 @@ import {formatUnits} from './counts';
 
 function OwnerRow({owner, units, revenue}: OwnerTotals): ReactElement {
   const {t} = useTranslation();
-  const name = owner ?? t('sales.ownBooth');
+  const name = owner ?? t('items.editor.ownBooth');
   const count = formatUnits(t, units);
   const amount = formatYen(revenue);
   return (

@@ -76,19 +76,21 @@ export function SalesScreen(): ReactElement {
   };
 
   const header = (
-    <View style={styles.header}>
-      <Overview />
-      <Segmented
-        label={t('sales.view')}
-        options={VIEWS.map(value => ({
-          value,
-          label: t(`sales.${value}.title`),
-        }))}
-        value={view}
-        onChange={setView}
-      />
+    <>
+      <View style={styles.cards}>
+        <Overview />
+        <Segmented
+          label={t('sales.view')}
+          options={VIEWS.map(value => ({
+            value,
+            label: t(`sales.${value}.title`),
+          }))}
+          value={view}
+          onChange={setView}
+        />
+      </View>
       {view === 'items' && items.length > 0 && <TableHeading {...columns} />}
-    </View>
+    </>
   );
   const empty = rows && (
     <EmptyState
@@ -110,4 +112,4 @@ export function SalesScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({header: {gap: 10}});
+const styles = StyleSheet.create({cards: {gap: 10, marginBottom: 10}});

@@ -1,13 +1,17 @@
 import type {Cell} from 'write-excel-file/universal-single-thread';
 import {midnightOf, wallClock} from '../../domain/time';
 import type {Day, Moment} from '../../types/records';
+import {sumOf} from '../../utils/collections';
 import {formatYen} from '../../utils/numbers';
 import {widthInEms} from '../../utils/textWidth';
 
 /** Widths are in digits, as a spreadsheet measures columns. Longer text wraps. */
 const MAX_WIDTH = 60;
 const DIGITS_PER_EM = 2;
-const LINE_BREAK = /[\r\n]/;
+/** In points. */
+const LINE_HEIGHT = 18;
+const MAX_ROW_HEIGHT = 409;
+const LINE_BREAK = /\r\n?|\n/;
 
 const FORMAT = {
   text: '@',
@@ -20,11 +24,14 @@ const FORMAT = {
   moment: 'yyyy-mm-dd hh:mm:ss',
 } as const;
 
+/** The indent keeps a number clear of the text in the next column. */
+export const NUMBER_ALIGNMENT = {align: 'right', indent: 1} as const;
+
 /** A value with its format, or null for an empty cell. */
 export type SheetCell = Extract<Cell, {format?: string}> | null;
 
-function textWidth(text: string): number {
-  return Math.max(...text.split(LINE_BREAK).map(widthInEms)) * DIGITS_PER_EM;
+function lineWidths(text: string): number[] {
+  return text.split(LINE_BREAK).map(line => widthInEms(line) * DIGITS_PER_EM);
 }
 
 /** Formatted as text too, so that `0012` or `=1+1` stays as typed even when the cell is edited. */
@@ -32,24 +39,22 @@ export function textCell(value: string | null): SheetCell {
   if (value === null) {
     return null;
   }
-  const wraps =
-    LINE_BREAK.test(value) ||
-    (value.length * DIGITS_PER_EM > MAX_WIDTH && textWidth(value) > MAX_WIDTH);
-  return wraps
-    ? {value, format: FORMAT.text, wrap: true}
+  const lines = sumOf(
+    lineWidths(value),
+    width => Math.ceil(width / MAX_WIDTH) || 1,
+  );
+  // Not every app makes a row taller by itself.
+  const height = Math.min(lines * LINE_HEIGHT, MAX_ROW_HEIGHT);
+  return lines > 1
+    ? {value, format: FORMAT.text, wrap: true, height}
     : {value, format: FORMAT.text};
-}
-
-/** For the app's own words and ids. The library writes a cell with no format much faster. */
-export function labelCell(value: string): SheetCell {
-  return {value};
 }
 
 export function numberCell(
   value: number,
   kind: 'count' | 'delta' | 'yen' | 'yenDelta' | 'hour' = 'count',
 ): SheetCell {
-  return {value, format: FORMAT[kind]};
+  return {value, format: FORMAT[kind], ...NUMBER_ALIGNMENT};
 }
 
 export function yenCell(value: number): SheetCell {
@@ -58,7 +63,7 @@ export function yenCell(value: number): SheetCell {
 
 /** The library reads a date's UTC fields, so the device's zone plays no part. */
 export function dayCell(day: Day): SheetCell {
-  return {value: midnightOf(day), format: FORMAT.day};
+  return {value: midnightOf(day), format: FORMAT.day, align: 'left'};
 }
 
 export function momentCell(moment: Moment | null): SheetCell {
@@ -68,7 +73,7 @@ export function momentCell(moment: Moment | null): SheetCell {
   const value = wallClock(moment);
   // Excel rounds, and would show 23:59:59.6 as the next day.
   value.setUTCMilliseconds(0);
-  return {value, format: FORMAT.moment};
+  return {value, format: FORMAT.moment, align: 'left'};
 }
 
 /** A column width at which none of the cells is cut off or shown as ####. */
@@ -83,9 +88,9 @@ export function widthOf(cells: readonly SheetCell[]): number {
       texts.add(typeof value === 'string' ? value : (cell?.format ?? ''));
     }
   }
-  const widest = [...texts].reduce(
-    (width, text) => Math.max(width, textWidth(text)),
-    textWidth(formatYen(largest)),
+  const widest = [...texts, formatYen(largest)].reduce(
+    (width, text) => Math.max(width, ...lineWidths(text)),
+    0,
   );
   return Math.ceil(Math.min(widest, MAX_WIDTH));
 }

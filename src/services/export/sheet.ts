@@ -2,7 +2,7 @@ import type {
   FileContent,
   Sheet,
 } from 'write-excel-file/universal-single-thread';
-import {widthOf, type SheetCell} from './cells';
+import {NUMBER_ALIGNMENT, widthOf, type SheetCell} from './cells';
 import type {Table} from './table';
 
 export type WorkbookSheet = Sheet<FileContent>;
@@ -16,9 +16,9 @@ const HEADING_STYLE = {
 
 /** A heading stands on the same side as what is under it. */
 function headingCell(value: string, cells: readonly SheetCell[]): SheetCell {
-  const first = cells.find(cell => cell !== null)?.value ?? '';
-  const align = typeof first === 'string' ? 'left' : 'right';
-  return {value, align, ...HEADING_STYLE};
+  const first = cells.find(cell => cell !== null);
+  const alignment = typeof first?.value === 'number' ? NUMBER_ALIGNMENT : {};
+  return {value, ...alignment, ...HEADING_STYLE};
 }
 
 export function sheetOf({name, headings, rows}: Table): WorkbookSheet {

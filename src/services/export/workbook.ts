@@ -24,6 +24,8 @@ const TABLES = [
 ];
 /** The rest of the progress bar is the library's single call, which reports nothing. */
 const SHEETS_SHARE = 0.5;
+/** By default the library names no font, and each app guesses differently. */
+const FONT = {fontFamily: 'Calibri', fontSize: 11};
 
 export async function workbookSheets(
   snapshot: EventSnapshot,
@@ -46,7 +48,7 @@ export async function workbookSheets(
 export async function encodeWorkbook(
   sheets: WorkbookSheet[],
 ): Promise<Uint8Array> {
-  return new Uint8Array(await writeXlsxFile(sheets).toArrayBuffer());
+  return new Uint8Array(await writeXlsxFile(sheets, FONT).toArrayBuffer());
 }
 
 export async function buildWorkbook(

@@ -7,6 +7,7 @@ import {widthInEms} from '../../../utils/textWidth';
 import type {CardSpace} from '../useCardSpace';
 
 const MIN_NAME_EMS = 8;
+const ROOMY_WIDTH = 520;
 
 export interface ItemColumns {
   soldWidth: number;
@@ -25,8 +26,9 @@ export function itemColumns(
   const items = [...catalog.values()];
   const ledgers = items.map(item => ledgerOf(item, catalog));
   const lefts = ledgers.map(({left}) => left);
+  const gap = width < ROOMY_WIDTH ? GUTTER : 3 * GUTTER;
   const fit = (figure: string, ...words: string[]): number =>
-    GUTTER +
+    gap +
     Math.ceil(
       textScale *
         Math.max(

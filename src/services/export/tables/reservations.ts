@@ -4,7 +4,7 @@ import {linesDue} from '../../../domain/handOver';
 import type {EventSnapshot} from '../../../types/booth';
 import type {Line, PricedLine} from '../../../types/records';
 import {indexById} from '../../../utils/collections';
-import {labelCell, momentCell, numberCell, textCell, yenCell} from '../cells';
+import {momentCell, numberCell, textCell, yenCell} from '../cells';
 import {tableOf, type Table} from '../table';
 
 /** A reserved line's share of a bill, which may also hold extras. */
@@ -19,7 +19,7 @@ export function reservationsTable(
 ): Table {
   const words = t('exporting.columns', {returnObjects: true});
   const statuses = t('exporting.reservationStatus', {returnObjects: true});
-  const yes = labelCell(t('exporting.yes'));
+  const yes = textCell(t('exporting.yes'));
   const catalog = indexById(items);
   const payments = new Map(
     sales
@@ -42,7 +42,7 @@ export function reservationsTable(
     [words.customer, ({customerLabel}) => textCell(customerLabel)],
     [words.item, ({itemId}) => textCell(found(catalog.get(itemId)).name)],
     [words.qty, ({qty}) => numberCell(qty)],
-    [words.status, ({status}) => labelCell(statuses[status])],
+    [words.status, ({status}) => textCell(statuses[status])],
     [words.prepaid, ({prepaid}) => (prepaid ? yes : null)],
     [words.paid, ({paid}) => yenCell(paid)],
     [words.due, ({due}) => yenCell(due)],

@@ -3,7 +3,7 @@ import {found} from '../../../domain/errors';
 import {revenueOfLine} from '../../../domain/salesReport';
 import type {EventSnapshot} from '../../../types/booth';
 import {indexById} from '../../../utils/collections';
-import {labelCell, momentCell, numberCell, textCell, yenCell} from '../cells';
+import {momentCell, numberCell, textCell, yenCell} from '../cells';
 import {tableOf, type Table} from '../table';
 
 /** The CSV's rows and columns, then the owner and the reservation's customer. */
@@ -20,12 +20,12 @@ export function saleLinesTable(
   const entries = sales.flatMap(sale => sale.lines.map(line => ({sale, line})));
   return tableOf(t('exporting.sheets.saleLines'), entries, [
     [words.dateTime, ({sale}) => momentCell(sale.at)],
-    [words.saleId, ({sale}) => labelCell(sale.id)],
+    [words.saleId, ({sale}) => textCell(sale.id)],
     [words.item, ({line}) => textCell(line.itemName)],
     [words.unitPrice, ({line}) => yenCell(line.unitPrice)],
     [words.qty, ({line}) => numberCell(line.qty)],
     [words.lineTotal, ({sale, line}) => yenCell(revenueOfLine(sale, line))],
-    [words.status, ({sale}) => labelCell(statuses[sale.status])],
+    [words.status, ({sale}) => textCell(statuses[sale.status])],
     items.some(item => item.owner !== null) && [
       words.owner,
       ({line}) => textCell(found(catalog.get(line.itemId)).owner),

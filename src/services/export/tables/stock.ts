@@ -5,7 +5,7 @@ import {isSet, ledgerOf} from '../../../domain/stock';
 import type {EventSnapshot} from '../../../types/booth';
 import type {Item} from '../../../types/records';
 import {indexById} from '../../../utils/collections';
-import {labelCell, momentCell, numberCell, textCell, yenCell} from '../cells';
+import {momentCell, numberCell, textCell, yenCell} from '../cells';
 import {tableOf, type Table} from '../table';
 
 /** The whole stock ledger, under each item's current name. */
@@ -24,7 +24,7 @@ export function itemsTable(snapshot: EventSnapshot, t: TFunction): Table {
     [words.item, item => textCell(item.name)],
     items.some(item => item.category !== null) && [
       words.category,
-      ({category}) => category && labelCell(t(`common.category.${category}`)),
+      ({category}) => category && textCell(t(`common.category.${category}`)),
     ],
     items.some(item => item.owner !== null) && [
       words.owner,
@@ -48,7 +48,7 @@ export function itemsTable(snapshot: EventSnapshot, t: TFunction): Table {
     [words.soldOutAt, item => momentCell(soldOutAt.get(item.id) ?? null)],
     items.some(item => item.hidden) && [
       words.hidden,
-      item => (item.hidden ? labelCell(t('exporting.yes')) : null),
+      item => (item.hidden ? textCell(t('exporting.yes')) : null),
     ],
     hasSets && [
       words.contents,

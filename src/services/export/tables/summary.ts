@@ -4,7 +4,6 @@ import type {EventSnapshot} from '../../../types/booth';
 import type {Moment} from '../../../types/records';
 import {
   dayCell,
-  labelCell,
   momentCell,
   numberCell,
   textCell,
@@ -37,8 +36,8 @@ export function summaryTable(
     t('exporting.sheets.summary'),
     facts.filter(([, cell]) => cell !== null),
     [
-      [words.fact, ([label]) => labelCell(label)],
-      [words.value, ([, cell]) => ({...cell, align: 'left'})],
+      [words.fact, ([label]) => textCell(label)],
+      [words.value, ([, cell]) => ({...cell, align: 'left', indent: 0})],
     ],
   );
 }

@@ -47,7 +47,7 @@ export function ownersTable(
   }
   const words = t('exporting.columns', {returnObjects: true});
   return tableOf(t('exporting.sheets.owners'), owners, [
-    [words.owner, ({owner}) => textCell(owner ?? t('sales.ownBooth'))],
+    [words.owner, ({owner}) => textCell(owner ?? t('items.editor.ownBooth'))],
     [words.units, ({units}) => numberCell(units)],
     [words.revenue, ({revenue}) => yenCell(revenue)],
   ]);
