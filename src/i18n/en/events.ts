@@ -24,6 +24,7 @@ export const events = {
   },
   copy: {
     choose: 'Copy items from event…',
+    source: 'Copy items from',
     hint: 'Brings items, photos and the menu image, but no sales.',
     from: 'Items from {{name}}',
     nothing: 'Don’t copy',
@@ -38,7 +39,7 @@ export const events = {
   delete: {
     title: 'Delete {{name}}?',
     message:
-      '{{sales}} and {{waiting}} will be deleted, with all of its items and photos. This can’t be undone.',
+      '{{sales}} and {{waiting}} will be deleted, with all the event’s items and photos. This can’t be undone.',
     sales_one: '{{figure}} sale',
     sales_other: '{{figure}} sales',
     waiting_one: '{{figure}} waiting reservation',

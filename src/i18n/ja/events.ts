@@ -25,7 +25,8 @@ export const events: typeof english = {
     next: '次の月',
   },
   copy: {
-    choose: 'ほかのイベントから頒布物をコピー…',
+    choose: '別のイベントからコピー…',
+    source: 'コピー元のイベント',
     hint: '頒布物・写真・お品書きを引き継ぎます。売上は含みません。',
     from: '「{{name}}」の頒布物',
     nothing: 'コピーしない',

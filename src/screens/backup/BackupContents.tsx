@@ -38,7 +38,7 @@ function EventContents({
   ): string => t(`backup.${what}`, {count, figure: formatCount(count)});
   return (
     <View accessible role="group" tabIndex={0} style={styles.event}>
-      <View style={[layout.row, layout.spread]}>
+      <View style={[layout.row, styles.heading]}>
         <ItemName bold name={event.name} />
         <Text bold>{formatYen(sumOf(sales, sale => sale.total))}</Text>
       </View>
@@ -103,6 +103,7 @@ export function BackupContents({
 
 const useStyles = themedStyles(colors => ({
   savedAt: {paddingHorizontal: 16, paddingBottom: GAP},
+  heading: {justifyContent: 'space-between'},
   event: {
     marginHorizontal: 16,
     paddingVertical: 10,

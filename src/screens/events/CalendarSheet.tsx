@@ -131,6 +131,7 @@ export default function CalendarSheet({
           customHeader={MonthHeader}
           dayComponent={DayButton}
           theme={THEME}
+          style={styles.calendar}
           onDayPress={({dateString}) => onChoose(dateString)}
         />
       </ScrollView>
@@ -140,6 +141,7 @@ export default function CalendarSheet({
 
 const useStyles = themedStyles(colors => ({
   content: {paddingBottom: GUTTER},
+  calendar: {paddingLeft: 2, paddingRight: 2},
   weekdays: {flexDirection: 'row', paddingVertical: 4},
   day: {alignSelf: 'stretch', height: TOUCH, borderRadius: RADIUS},
   today: {borderWidth: 1, borderColor: colors.primary},

@@ -39,7 +39,7 @@ export function CopyItemsCard({control, sources}: Props): ReactElement {
     }));
     const nothing = {value: NO_SOURCE, label: t('events.copy.nothing')};
     const answer = await dialogs.choose({
-      title: t('events.copy.choose'),
+      title: t('events.copy.source'),
       choices: source ? [nothing, ...choices] : choices,
       menu: true,
     });
