@@ -6,7 +6,7 @@ import {generateEvent} from './generateEvent';
 import {illustrate} from './illustrate';
 
 const LARGEST: BoothSize = {
-  items: 2_000,
+  items: 3_000,
   sales: 200_000,
   reservations: 20_000,
   seed: 999_999_999,

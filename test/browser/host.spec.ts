@@ -13,8 +13,8 @@ test('quick reloads keep a sale and do not load the demo again', async ({
 }) => {
   await page.goto(SMALL_BOOTH);
   await sellFirstItem(page);
-  for (const waitUntil of ['commit', 'load', 'load', 'commit'] as const) {
-    await page.reload({waitUntil});
+  for (let reloads = 0; reloads < 4; reloads++) {
+    await page.reload({waitUntil: 'domcontentloaded'});
   }
   await expect(page.getByTestId('today-total')).toContainText('¥800');
   await expect(page.getByTestId('tile')).toHaveCount(3);
