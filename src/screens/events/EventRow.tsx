@@ -73,7 +73,7 @@ export const EventRow = memo(function Row({
       rightThreshold={ACTION_WIDTH}
       onSwipeableOpenStartDrag={() => setSwiped(true)}
       onSwipeableWillOpen={() => setSwiped(true)}
-      onSwipeableWillClose={() => setSwiped(false)}
+      onSwipeableClose={() => setSwiped(false)}
       containerStyle={styles.row}
       renderRightActions={() => (
         <View style={styles.actions}>
