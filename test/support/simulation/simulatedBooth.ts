@@ -82,6 +82,8 @@ export async function openSimulatedBooth() {
       return problemOf(error)?.code ?? Promise.reject(error);
     } finally {
       connection.setFault(null);
+      // If the fault hit a ROLLBACK, the store repeats it at its next call. Until then the raw rows are uncommitted ones.
+      await store.readOpenEventId();
     }
   }
 
