@@ -53,11 +53,14 @@ onBothPhones(() => {
     },
   );
 
-  test('keeps a PNG a PNG', async () => {
-    const {name} = await images.saveFromUri(putPhoto('a.png', 90, 90), 'item');
-    expect(name).toMatch(/\.png$/);
-    expect(pictureIn(name)).toBe(`png ${UPRIGHT}`);
-  });
+  test.each(['a.png', 'a.gif', 'a.webp'])(
+    'stores %s as a PNG, which can be transparent',
+    async file => {
+      const {name} = await images.saveFromUri(putPhoto(file, 90, 90), 'item');
+      expect(name).toMatch(/\.png$/);
+      expect(pictureIn(name)).toBe(`png ${UPRIGHT}`);
+    },
+  );
 
   test('refuses a file that is no image, and saves the next one', async () => {
     const uri = disk.put(`${TemporaryDirectoryPath}/notes.jpg`, 'text');

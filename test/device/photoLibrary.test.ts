@@ -27,14 +27,12 @@ onBothPhones(os => {
     ...(os === 'ios' ? {fileSize: undefined} : {width: -1, height: -1}),
   });
 
-  test('asks for scaled, re-encoded photos, and no more than Android allows', async () => {
+  test('asks for scaled photos on iOS and originals on Android, and no more than Android allows', async () => {
     await pickWith({didCancel: true}, 500);
     expect(launchImageLibrary).toHaveBeenCalledWith({
       mediaType: 'photo',
       selectionLimit: 100,
-      maxWidth: 1280,
-      maxHeight: 1280,
-      quality: 0.9,
+      ...(os === 'ios' && {maxWidth: 1280, maxHeight: 1280, quality: 0.9}),
     });
   });
 

@@ -28,9 +28,9 @@ function pathOf(name: string): string {
   return `${FOLDER}/${name}`;
 }
 
-/** These stay PNG to keep their transparency. */
+/** These are stored as PNG to keep their transparency. */
 function formatOf(name: string): ImageFormat {
-  return /\.(png|gif)$/i.test(name) ? 'png' : 'jpg';
+  return /\.(png|gif|webp)$/i.test(name) ? 'png' : 'jpg';
 }
 
 async function addFile(

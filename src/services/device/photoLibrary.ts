@@ -1,10 +1,12 @@
+import {Platform} from 'react-native';
 import {
   launchImageLibrary,
   type Asset,
+  type ImageLibraryOptions,
   type ImagePickerResponse,
 } from 'react-native-image-picker';
 import {refuse, StorageFull} from '../../domain/errors';
-import {IMAGE_EDGE} from '../ImageStore';
+import {IMAGE_EDGE, type ImageUse} from '../ImageStore';
 import type {PhotoLibrary} from '../photos';
 import {explainFailedWrite, isNearlyFull} from './disk';
 import {keepTemporaryPhotos} from './temporaryPhotos';
@@ -13,6 +15,15 @@ import {keepTemporaryPhotos} from './temporaryPhotos';
 const PICKED_EDGE = {item: IMAGE_EDGE.item * 2, menu: IMAGE_EDGE.menu};
 /** Android's picker throws when asked for more. */
 const MOST_PHOTOS = 100;
+
+/** Android hands over originals, because its scaling turns the clear parts of a WebP or GIF black. */
+function scalingFor(use: ImageUse): Partial<ImageLibraryOptions> {
+  const edge = PICKED_EDGE[use];
+  // A quality below 1 makes HEIC come back as JPEG.
+  return Platform.OS === 'ios'
+    ? {maxWidth: edge, maxHeight: edge, quality: 0.9}
+    : {};
+}
 
 async function assetsOf({
   errorCode,
@@ -43,10 +54,7 @@ export const photoLibrary: PhotoLibrary = {
     const response = await launchImageLibrary({
       mediaType: 'photo',
       selectionLimit: Math.min(limit, MOST_PHOTOS),
-      maxWidth: PICKED_EDGE[use],
-      maxHeight: PICKED_EDGE[use],
-      // Below 1, so that HEIC comes back as JPEG on iOS.
-      quality: 0.9,
+      ...scalingFor(use),
     });
     let uris: string[] = [];
     try {
