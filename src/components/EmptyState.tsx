@@ -6,6 +6,7 @@ import {themedStyles} from '../theme/themedStyles';
 import type {IconName} from '../types/icons';
 import {Icon} from './Icon';
 import {Text} from './Text';
+import {useKeyboard} from './useKeyboard';
 
 interface Props {
   icon: IconName;
@@ -21,9 +22,10 @@ export function EmptyState({
   children,
 }: PropsWithChildren<Props>): ReactElement {
   const styles = useStyles();
-  const hasRoom = useWindowDimensions().height >= SHORT_WINDOW;
+  const typing = useKeyboard().height > 0;
+  const hasRoom = useWindowDimensions().height >= SHORT_WINDOW && !typing;
   return (
-    <View style={[layout.center, styles.area]}>
+    <View style={[layout.center, styles.area, typing && styles.aboveKeyboard]}>
       {hasRoom && (
         <View style={[layout.center, styles.disc]}>
           <Icon name={icon} size={44} />
@@ -44,6 +46,7 @@ export function EmptyState({
 
 const useStyles = themedStyles(colors => ({
   area: {flexGrow: 1, gap: GAP, padding: 16},
+  aboveKeyboard: {flexGrow: 0},
   disc: {
     width: 88,
     height: 88,

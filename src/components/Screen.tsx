@@ -1,10 +1,11 @@
 import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
-import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {layout} from '../theme/layout';
 import {GAP} from '../theme/metrics';
 import {themedStyles} from '../theme/themedStyles';
 import {Header, type HeaderProps} from './Header';
+import {useKeyboard} from './useKeyboard';
 
 interface Props extends HeaderProps {
   /** At the right of the header. */
@@ -24,17 +25,20 @@ export function Screen({
   ...header
 }: PropsWithChildren<Props>): ReactElement {
   const styles = useStyles();
-  const {left, right, bottom} = useSafeAreaInsets();
+  const {top, left, right, bottom} = useSafeAreaInsets();
+  const keyboard = useKeyboard();
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-bottom}
-      style={styles.screen}>
-      <Header {...header}>{actions}</Header>
+    <View style={[styles.screen, keyboard.crowded && {paddingTop: top}]}>
+      {!keyboard.crowded && <Header {...header}>{actions}</Header>}
       <View
+        testID="screen-body"
         style={[
           layout.fill,
-          {paddingLeft: left, paddingRight: right, paddingBottom: bottom},
+          {
+            paddingLeft: left,
+            paddingRight: right,
+            paddingBottom: Math.max(bottom, keyboard.height),
+          },
         ]}>
         {scroll ? (
           <ScrollView
@@ -49,7 +53,7 @@ export function Screen({
           <View style={[layout.page, styles.footer]}>{footer}</View>
         ) : null}
       </View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

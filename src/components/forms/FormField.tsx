@@ -6,7 +6,9 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import {describeError} from '../../i18n/describeError';
+import {usePalette} from '../../theme/themedStyles';
 import {TextField, type TextFieldProps} from './TextField';
 
 interface Props<Values extends FieldValues> extends Omit<
@@ -36,8 +38,11 @@ export function FormField<Values extends FieldValues>({
     }
   };
   const {field, fieldState} = useController({control, name, rules: {validate}});
+  // A phone puts a field's first text back when its colour or size changes, so it restarts from the form's.
+  const look = `${usePalette().text} ${useWindowDimensions().fontScale}`;
   return (
     <TextField
+      key={look}
       {...props}
       ref={field.ref}
       defaultValue={field.value}

@@ -54,6 +54,10 @@ export function TextField({
     <Input
       ref={input}
       aria-label={label}
+      // Phones don't announce an alert, so the error is read with the field.
+      accessibilityHint={error}
+      // iOS brings a multiline field above the keyboard only if it can't scroll by itself.
+      scrollEnabled={props.multiline ? false : undefined}
       defaultValue={initialText}
       placeholder={search ? label : undefined}
       label={

@@ -1,20 +1,44 @@
 import {Overlay} from '@rneui/themed';
 import type {
   Component,
+  ComponentProps,
   PropsWithChildren,
   ReactElement,
   ReactNode,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {layout} from '../../theme/layout';
 import {GAP, GUTTER, TOUCH_LARGE} from '../../theme/metrics';
 import {IconButton} from '../IconButton';
 import {Text} from '../Text';
+import {useKeyboard} from '../useKeyboard';
 import {Layer} from './Layer';
 
+/** On Android, Elements avoids the keyboard from the first height it saw, so it starts afresh after a turn. */
+function SheetLayer({
+  children,
+  ...layer
+}: ComponentProps<typeof Layer>): ReactElement {
+  const {width, height} = useWindowDimensions();
+  return (
+    <Layer {...layer}>
+      <View key={String(width > height)} style={layout.fill}>
+        {children}
+      </View>
+    </Layer>
+  );
+}
+
 // Elements types this slot as a class, but renders any component.
-const LAYER = Layer as unknown as typeof Component;
+const LAYER = SheetLayer as unknown as typeof Component;
 const BACKDROP = {accessible: false, tabIndex: -1} as const;
 
 interface Props {
@@ -38,14 +62,21 @@ export function Sheet({
   children,
 }: PropsWithChildren<Props>): ReactElement {
   const {t} = useTranslation();
+  const keyboard = useKeyboard();
+  const {top, bottom} = useSafeAreaInsets();
   return (
     <Overlay
       isVisible
       aria-label={title}
       ModalComponent={LAYER}
+      overlayStyle={[layout.shrink, {marginTop: top, marginBottom: bottom}]}
       pressableProps={BACKDROP}
-      onBackdropPress={() => onClose()}>
-      <View style={[layout.row, styles.heading]}>
+      // A number pad on iOS has no key to put it away.
+      onBackdropPress={() =>
+        keyboard.height > 0 ? Keyboard.dismiss() : onClose()
+      }>
+      <View
+        style={[layout.row, styles.heading, keyboard.crowded && styles.gone]}>
         <Text
           bold
           size="large"
@@ -79,6 +110,7 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   heading: {minHeight: TOUCH_LARGE, paddingLeft: 16, paddingRight: 4},
+  gone: {display: 'none'},
   title: {flex: 1, paddingVertical: GUTTER, paddingRight: GUTTER},
   content: {gap: GUTTER, paddingHorizontal: 16, paddingBottom: GUTTER},
   footer: {gap: GAP, padding: 16, paddingTop: 4},
