@@ -24,6 +24,10 @@ type DragValues = Parameters<
 
 /** The order is saved once the row has settled, so it settles fast. */
 const SPRING = {mass: 0.2, stiffness: 400, damping: 18, energyThreshold: 1e-4};
+/** Half of what starts a scroll on a phone, so that the drag gets there first. */
+const DRAG_SLOP = 4;
+/** The list has to see the touch begin before it can see it end. */
+const LET_GO_MS = 100;
 
 export function SortableItemList({
   itemIds,
@@ -68,6 +72,14 @@ export function SortableItemList({
       }
       // Only the column of handles drags. The rest of a row scrolls.
       dragHitSlop={{right: -margin, width: TOUCH}}
+      activationDistance={DRAG_SLOP}
+      // A flick from a handle scrolls all the same. The list would then hold the row, and take no more touches.
+      onScrollBeginDrag={() =>
+        setTimeout(
+          () => dragValues.current?.isTouchActiveNative.set(false),
+          LET_GO_MS,
+        )
+      }
       animationConfig={SPRING}
       // The list clears these only when its order changes. Left as they are, they throw off the next drag.
       onAnimValInit={values => {
