@@ -10,7 +10,10 @@ interface Props extends Pick<TextProps, 'size' | 'tone' | 'bold'> {
   name: string;
 }
 
-/** One line that gives way in the middle, so that volumes of a series can be told apart. */
+/**
+ * One line that gives way in the middle, so that volumes of a series can be told apart.
+ * Put it in a control or an accessible group, or a screen reader stops at each half.
+ */
 export const ItemName = memo(function Name({
   name,
   ...text
@@ -20,7 +23,7 @@ export const ItemName = memo(function Name({
     part.replace(/[ \t\r\n]/g, '\u00a0'),
   );
   return (
-    <View accessible style={styles.line}>
+    <View style={styles.line}>
       <Text {...text} numberOfLines={1} style={layout.shrink}>
         {start}
       </Text>

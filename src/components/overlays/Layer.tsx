@@ -38,6 +38,8 @@ export function Layer({
         aria-modal
         aria-label={label}
         onAccessibilityEscape={onRequestClose}
+        // Flattened away, it would never hear VoiceOver's escape gesture.
+        collapsable={false}
         style={StyleSheet.absoluteFill}>
         {children}
       </View>,

@@ -1,9 +1,11 @@
 import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
+import {useIsFocused} from '@react-navigation/native';
 import {memo, useEffect, useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Touchable} from '../../components/Touchable';
 import {useTill} from '../../context/CartContext';
+import {useServices} from '../../context/ServicesContext';
 import {GAP, GUTTER, TOUCH_LARGE} from '../../theme/metrics';
 import {themedStyles} from '../../theme/themedStyles';
 import {CartLines} from './CartLines';
@@ -32,9 +34,11 @@ export const CartSheet = memo(function Sheet(
 ): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
+  const {system} = useServices();
   const till = useTill();
   const sheet = useRef<BottomSheet>(null);
   const [open, setOpen] = useState(false);
+  const takesBack = useIsFocused() && open;
 
   useEffect(
     () =>
@@ -44,6 +48,13 @@ export const CartSheet = memo(function Sheet(
           )
         : undefined,
     [open, till],
+  );
+  useEffect(
+    () =>
+      takesBack
+        ? system.interceptBack(() => sheet.current?.collapse())
+        : undefined,
+    [system, takesBack],
   );
 
   return (

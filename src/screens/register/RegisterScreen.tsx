@@ -71,7 +71,10 @@ export function RegisterScreen(): ReactElement {
       };
       ringUp(itemId, 1, () => {
         const {name, image} = found(booth.getState().catalog.get(itemId));
-        launcher.current?.launch({name, image, from});
+        // A press from TalkBack or a keyboard has no place to fly from.
+        if (Number.isFinite(from.x)) {
+          launcher.current?.launch({name, image, from});
+        }
       });
     },
     [booth, left, ringUp, top],
