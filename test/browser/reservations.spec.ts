@@ -11,6 +11,7 @@ import {
   tap,
 } from './support/reservations';
 import {expect, test} from './support/test';
+import {doubleTap, pointIn} from './support/touch';
 
 test(
   'the list shows each state, with waiting ones first',
@@ -101,6 +102,21 @@ test('cancelling asks first, frees the copies and leaves a read-only row', async
   await tap(page.getByRole('radio', {name: 'Waiting 0'}));
   await expect(page.getByText('Nobody is waiting')).toBeVisible();
   await expectOnSale(page, 'Book', '5 left');
+});
+
+test('a double tap on Cancel reservation does not answer its own question', async ({
+  page,
+}) => {
+  await setUpBooth(page, [BOOK]);
+  await reserve(page, 'Aoi', ['Book']);
+  await press(page, 'More for Aoi');
+  await doubleTap(
+    page,
+    await pointIn(button(page, 'Cancel reservation'), 0.75),
+    300,
+  );
+  await press(page, 'Keep it');
+  await expect(row(page, 'Aoi')).toContainText('Waiting');
 });
 
 test('a prepayment takes its copies once, and cancelling refunds it', async ({

@@ -53,7 +53,12 @@ export function QuestionDialog(): ReactElement | null {
       {!only && (
         <View>
           {choices.map(({value, ...row}) => (
-            <ListRow key={value} {...row} onPress={() => answer(value)} />
+            <ListRow
+              key={value}
+              once={row.destructive}
+              {...row}
+              onPress={() => answer(value)}
+            />
           ))}
         </View>
       )}

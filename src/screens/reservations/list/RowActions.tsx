@@ -41,6 +41,7 @@ export function RowActions({
       )}
       <View style={styles.buttons}>
         <IconButton
+          once
           icon="dots-horizontal"
           tone="secondary"
           label={t('reservations.moreFor', {label})}
