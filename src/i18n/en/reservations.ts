@@ -71,7 +71,7 @@ export const reservations = {
     extrasReduced: 'Fewer are left now, so these extras were cut: {{names}}',
     due: 'To pay',
     extrasDue: 'Extras to pay',
-    nothingDue: '{{units}}, paid in advance. Take no money.',
+    nothingDue: '{{units}}, paid in advance.\nTake no money.',
     done: 'Handed over to {{label}}',
     undone: 'The hand-over was undone',
     already: 'Already handed over',

@@ -72,7 +72,7 @@ export const reservations: typeof english = {
     extrasReduced: '在庫が足りなくなったため、追加分を減らしました：{{names}}',
     due: 'お支払い',
     extrasDue: '追加分のお支払い',
-    nothingDue: '{{units}}・支払い済み。お代は不要です。',
+    nothingDue: '{{units}}・支払い済み\nお代は不要です',
     done: '「{{label}}」にお渡し済み',
     undone: 'お渡しを元に戻しました',
     already: 'すでにお渡し済みです',

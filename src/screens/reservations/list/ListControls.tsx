@@ -54,7 +54,7 @@ export function ListControls({
     />
   );
   return (
-    <View style={[layout.page, styles.controls, oneRow && styles.wide]}>
+    <View style={[layout.page, styles.controls]}>
       <View style={layout.row}>
         <View style={layout.fill}>
           <TextField
@@ -63,6 +63,7 @@ export function ListControls({
             label={t('reservations.list.search')}
             autoCapitalize="none"
             autoCorrect={false}
+            selectTextOnFocus
             enterKeyHint="search"
             onChangeText={onSearch}
             accessory={
@@ -92,6 +93,5 @@ export function ListControls({
 
 const styles = StyleSheet.create({
   controls: {gap: GAP, paddingVertical: GAP},
-  wide: {maxWidth: '100%'},
-  filters: {flex: 1.4},
+  filters: {flex: 1.7},
 });
