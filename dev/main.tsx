@@ -16,6 +16,17 @@ function suppressContextMenu(event: Event): void {
   }
 }
 
+/** A browser clicks whatever is under a finger that lifts, even a dialog that its long press has just opened. */
+function suppressStrayClick(event: TouchEvent): void {
+  const {clientX, clientY} = event.changedTouches[0]!;
+  const dialog = document
+    .elementFromPoint(clientX, clientY)
+    ?.closest('[role=dialog]');
+  if (event.cancelable && dialog && !dialog.contains(event.target as Node)) {
+    event.preventDefault();
+  }
+}
+
 /** Each demo address is loaded once, so a reload keeps whatever was done to it since. */
 async function loadDemoIfAsked(services: Services): Promise<void> {
   const query = new URLSearchParams(window.location.search);
@@ -38,6 +49,7 @@ async function start(): Promise<void> {
 
 document.documentElement.lang = system.preferredLocale();
 document.addEventListener('contextmenu', suppressContextMenu);
+document.addEventListener('touchend', suppressStrayClick);
 start().catch((error: Error) =>
   root.render(<Notice about="failed" detail={error.message} />),
 );
