@@ -14,8 +14,8 @@ export type Reason =
 
 /** The likeliest comes first. `other` stands for free text. */
 export const REASONS: Record<EntryMode, readonly [Reason, ...Reason[]]> = {
-  remove: ['sample', 'gift', 'damaged', 'recount', 'other'],
-  add: ['restock', 'recount', 'other'],
+  remove: ['sample', 'gift', 'damaged', 'other'],
+  add: ['restock', 'other'],
   count: ['recount', 'other'],
 };
 

@@ -67,7 +67,7 @@ export function AdjustSheet({
     </>
   );
   return (
-    <Sheet title={shortName(item.name)} onClose={onClose} footer={footer}>
+    <Sheet title={shortName(item.name)} onClose={form.close} footer={footer}>
       <Segmented
         label={t('items.stock.mode')}
         options={ENTRY_MODES.map(value => ({

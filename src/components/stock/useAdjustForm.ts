@@ -17,6 +17,7 @@ import {
 import type {Catalog, Item} from '../../types/records';
 import {shortName} from '../../utils/names';
 import {formatDelta} from '../../utils/numbers';
+import {useConfirmDiscard} from '../forms/useLeaveGuard';
 import {heldBack, type Held} from './HeldBanner';
 
 interface Entry {
@@ -37,16 +38,19 @@ interface AdjustForm {
   chooseReason(reason: Reason): void;
   step(by: 1 | -1): void;
   save(): void;
+  /** Asks first if something was entered. */
+  close(): void;
 }
 
 export function useAdjustForm(
   item: Item,
   catalog: Catalog,
-  onSaved: () => void,
+  onClose: () => void,
 ): AdjustForm {
   const {t} = useTranslation();
   const {store, haptics} = useServices();
   const toast = useToast();
+  const confirmDiscard = useConfirmDiscard();
   const {control, handleSubmit, setValue, getValues, clearErrors} =
     useForm<Entry>({
       defaultValues: {copies: '1', ownReason: ''},
@@ -58,6 +62,10 @@ export function useAdjustForm(
   const shown = copiesTyped(useWatch({control, name: 'copies'}), mode);
   const delta =
     shown === null ? null : deltaOfEntry(mode, shown, item, catalog);
+
+  function firstCopies(forMode: EntryMode): number {
+    return forMode === 'count' ? ledgerOf(item, catalog).inHand : 1;
+  }
 
   function putCopies(copies: number): void {
     setValue('copies', String(copies));
@@ -85,7 +93,7 @@ export function useAdjustForm(
         reason: shortName(words),
       }),
     );
-    onSaved();
+    onClose();
   }
 
   const save = useAction(() =>
@@ -108,7 +116,7 @@ export function useAdjustForm(
       }
       // A count and a difference are not the same kind of number.
       if ((next === 'count') !== (mode === 'count')) {
-        putCopies(next === 'count' ? ledgerOf(item, catalog).inHand : 1);
+        putCopies(firstCopies(next));
       }
     },
     chooseReason,
@@ -119,5 +127,12 @@ export function useAdjustForm(
       }
     },
     save,
+    async close() {
+      const changed =
+        shown !== firstCopies(mode) || getValues('ownReason') !== '';
+      if (!changed || (await confirmDiscard())) {
+        onClose();
+      }
+    },
   };
 }

@@ -52,7 +52,7 @@ export const items: typeof english = {
     adultOnly: '成人向け（18+）',
     adultOnlyHint: 'レジに「年齢確認」と表示します',
     owner: '委託元',
-    ownerHint: '委託品ならサークル名など',
+    ownerHint: 'サークル名など',
     owners: '委託元の候補',
     ownBooth: '自分のスペース',
     isHidden: '非表示のため、レジには出ません。',

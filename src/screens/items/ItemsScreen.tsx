@@ -53,7 +53,7 @@ export function ItemsScreen(): ReactElement {
           title={t('items.list.addFirst')}
           onPress={add}
         />
-        <AddFromPhotosButton large />
+        <AddFromPhotosButton large icon="image-multiple-outline" />
       </EmptyState>
     );
   }

@@ -2,9 +2,10 @@ import {StackActions, useNavigation} from '@react-navigation/native';
 import {Card} from '@rneui/themed';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {ListRow} from '../../../components/ListRow';
 import {useAction} from '../../../context/useAction';
+import {layout} from '../../../theme/layout';
 import type {Item} from '../../../types/records';
 import {itemActions, type ItemAction} from '../itemActions';
 import {useItemRemoval} from '../useItemRemoval';
@@ -30,8 +31,8 @@ export function ActionsCard({item, onDeleted}: Props): ReactElement {
     }
   });
   return (
-    <Card>
-      <View style={styles.rows}>
+    <Card containerStyle={layout.rowCard}>
+      <View>
         {itemActions(t, item).map(({value, ...row}) => (
           <ListRow key={value} once {...row} onPress={() => run(value)} />
         ))}
@@ -39,5 +40,3 @@ export function ActionsCard({item, onDeleted}: Props): ReactElement {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({rows: {marginVertical: -10}});

@@ -1,15 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {Banner} from '../../../components/Banner';
-import {Button} from '../../../components/Button';
+import {SaveButtons} from '../../../components/forms/SaveButtons';
 import {Screen} from '../../../components/Screen';
 import {HeldBanner} from '../../../components/stock/HeldBanner';
 import {useBooth} from '../../../context/BoothContext';
 import {useToast} from '../../../context/ToastContext';
-import {layout} from '../../../theme/layout';
-import {GAP} from '../../../theme/metrics';
 import type {ItemDraft} from '../../../types/records';
 import {shortName} from '../../../utils/names';
 import {useFormExit} from '../useFormExit';
@@ -43,26 +40,11 @@ export function ItemForm({start, onAddAnother}: Props): ReactElement {
   const footer = (
     <>
       {held && <HeldBanner held={held} onFollow={forgetHeld} />}
-      <View style={styles.buttons}>
-        {isNew && (
-          <Button
-            once
-            kind="soft"
-            title={t('common.saveAndAdd')}
-            disabled={photos.busy}
-            onPress={() => save(addAnother)}
-            style={layout.shrink}
-          />
-        )}
-        <Button
-          once
-          large
-          title={t('common.save')}
-          disabled={photos.busy}
-          onPress={() => save(exit)}
-          style={styles.save}
-        />
-      </View>
+      <SaveButtons
+        disabled={photos.busy}
+        onSave={() => save(exit)}
+        onSaveAndAdd={isNew ? () => save(addAnother) : undefined}
+      />
     </>
   );
 
@@ -85,8 +67,3 @@ export function ItemForm({start, onAddAnother}: Props): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: {flexDirection: 'row', gap: GAP},
-  save: {flex: 1, minWidth: 96},
-});

@@ -2,7 +2,6 @@ import {Card} from '@rneui/themed';
 import {useState, type ReactElement} from 'react';
 import {useController, useWatch, type UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {Chips} from '../../../components/Chips';
 import {FormField} from '../../../components/forms/FormField';
 import {SwitchRow} from '../../../components/forms/SwitchRow';
@@ -10,6 +9,7 @@ import {Icon} from '../../../components/Icon';
 import {ListRow} from '../../../components/ListRow';
 import {optionalText} from '../../../domain/input';
 import {knownOwner, type TypedItem} from '../../../domain/itemForm';
+import {layout} from '../../../theme/layout';
 import {shortName} from '../../../utils/names';
 
 interface Props {
@@ -69,17 +69,14 @@ export function OptionsCard({form, owners}: Props): ReactElement {
       <OwnerField form={form} owners={owners} />
     </Card>
   ) : (
-    <Card>
+    <Card containerStyle={layout.rowCard}>
       <ListRow
         once
         label={t('items.editor.moreOptions')}
         detail={t('items.editor.moreOptionsHint')}
-        onPress={() => setOpen(true)}
-        style={styles.folded}>
+        onPress={() => setOpen(true)}>
         <Icon name="chevron-down" tone="secondary" />
       </ListRow>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({folded: {marginVertical: -10}});

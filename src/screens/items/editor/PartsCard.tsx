@@ -57,6 +57,7 @@ export function PartsCard({control, setId}: Props): ReactElement {
             key={itemId}
             name={name}
             image={image}
+            pictureSize={40}
             detail={formatPrice(t, price)}>
             {editable ? (
               <Stepper name={name} qty={qty} onStep={by => step(itemId, by)} />

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
+import {Button, type ButtonProps} from '../../../components/Button';
 import {useDialogs} from '../../../context/DialogContext';
 import {useServices} from '../../../context/ServicesContext';
 import {useAction} from '../../../context/useAction';
@@ -10,7 +10,9 @@ import {problemOf} from '../../../domain/errors';
 /** Every row of the form is drawn, so that a mistake in any of them can be scrolled to. */
 const MAX_PHOTOS = 60;
 
-export function AddFromPhotosButton({large}: {large?: boolean}): ReactElement {
+export function AddFromPhotosButton(
+  props: Pick<ButtonProps, 'large' | 'icon'>,
+): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {photoLibrary, system} = useServices();
@@ -38,9 +40,8 @@ export function AddFromPhotosButton({large}: {large?: boolean}): ReactElement {
   return (
     <Button
       once
-      large={large}
+      {...props}
       kind="soft"
-      icon="image-multiple-outline"
       title={t('items.batch.title')}
       onPress={pick}
     />

@@ -22,7 +22,7 @@ import {layout} from '../../../theme/layout';
 import {GAP, RADIUS, SHADOW, TEXT_SIZE} from '../../../theme/metrics';
 import {themedStyles} from '../../../theme/themedStyles';
 import {formatCount} from '../../../utils/numbers';
-import {rowHeight, type RowHandlers} from './itemList';
+import {isNarrow, rowHeight, type RowHandlers} from './itemList';
 
 function StockLeft({
   left,
@@ -67,7 +67,8 @@ export function ItemRow({
 }: PropsWithChildren<Props>): ReactElement | null {
   const {t} = useTranslation();
   const styles = useStyles();
-  const height = rowHeight(useWindowDimensions().fontScale);
+  const {width, fontScale} = useWindowDimensions();
+  const height = rowHeight(fontScale);
   const row = useBooth(
     useShallow(({catalog}) => {
       const item = catalog.get(itemId);
@@ -103,7 +104,12 @@ export function ItemRow({
         onPress={() => onOpen(itemId)}
         onLongPress={() => onMenu(itemId)}
         style={[layout.row, styles.main]}>
-        <ItemPicture name={name} image={image} width={60} />
+        <ItemPicture
+          name={name}
+          image={image}
+          width={isNarrow({width, fontScale}) ? 44 : 60}
+          height={60}
+        />
         <View style={layout.fill}>
           <View style={layout.row}>
             <View style={layout.fill}>
@@ -153,6 +159,7 @@ const useStyles = themedStyles(colors => ({
     width: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'flex-start',
     gap: 4,
   },
   strut: {height: 40},

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useShallow} from 'zustand/react/shallow';
 import {IconButton} from '../../../components/IconButton';
 import {Segmented} from '../../../components/Segmented';
@@ -13,6 +13,7 @@ import {layout} from '../../../theme/layout';
 import {GAP, GUTTER} from '../../../theme/metrics';
 import {formatCount} from '../../../utils/numbers';
 import {AddFromPhotosButton} from './AddFromPhotosButton';
+import {isNarrow} from './itemList';
 
 function MoreButton(): ReactElement {
   const {t} = useTranslation();
@@ -59,6 +60,7 @@ interface Props {
 
 export function ItemsHeader({listsHidden, onSwitch}: Props): ReactElement {
   const {t} = useTranslation();
+  const narrow = isNarrow(useWindowDimensions());
   const {onSale, hidden, copies} = useBooth(
     useShallow(({items, catalog}) => {
       const shown = items.filter(item => !item.hidden);
@@ -71,8 +73,8 @@ export function ItemsHeader({listsHidden, onSwitch}: Props): ReactElement {
   );
   return (
     <View style={styles.header}>
-      <View style={[layout.row, styles.tools]}>
-        <View accessible style={styles.summary}>
+      <View style={[layout.spread, styles.tools]}>
+        <View accessible>
           <Text bold size="small">
             {t('items.list.kinds', {count: onSale})}
           </Text>
@@ -81,7 +83,9 @@ export function ItemsHeader({listsHidden, onSwitch}: Props): ReactElement {
           </Text>
         </View>
         <View style={styles.buttons}>
-          <AddFromPhotosButton />
+          <AddFromPhotosButton
+            icon={narrow ? undefined : 'image-multiple-outline'}
+          />
           <MoreButton />
         </View>
       </View>
@@ -107,7 +111,6 @@ export function ItemsHeader({listsHidden, onSwitch}: Props): ReactElement {
 
 const styles = StyleSheet.create({
   header: {gap: GAP, paddingTop: GUTTER, paddingBottom: 10},
-  tools: {flexWrap: 'wrap', columnGap: 0},
-  summary: {flexGrow: 1},
+  tools: {columnGap: 0},
   buttons: {flexDirection: 'row'},
 });

@@ -1,10 +1,18 @@
-import {useCallback, useRef, useState, type ReactElement} from 'react';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import {View} from 'react-native';
 import DraggableFlatList, {
   type DraggableFlatListProps,
   type RenderItem,
 } from 'react-native-draggable-flatlist';
+import type {FlatList} from 'react-native-gesture-handler';
 import {useSafeWindow} from '../../../components/useSafeWindow';
+import {useBooth} from '../../../context/BoothContext';
 import {useServices} from '../../../context/ServicesContext';
 import {layout} from '../../../theme/layout';
 import {GAP, GUTTER, READABLE_WIDTH, TOUCH} from '../../../theme/metrics';
@@ -43,6 +51,19 @@ export function SortableItemList({
   const length = rowHeight(safeWindow.fontScale) + GAP;
   const margin = Math.max(0, safeWindow.width - READABLE_WIDTH) / 2 + GUTTER;
 
+  // New items go last, where they would otherwise arrive unseen.
+  const list = useRef<FlatList<string>>(null);
+  const itemCount = useBooth(({items}) => items.length);
+  const seenCount = useRef(itemCount);
+  useEffect(() => {
+    const added = itemCount - seenCount.current;
+    seenCount.current = itemCount;
+    if (added > 0) {
+      const index = Math.max(0, order.length - added);
+      list.current?.scrollToIndex({index, viewPosition: 0.5, animated: false});
+    }
+  }, [itemCount, order.length]);
+
   const renderRow = useCallback<RenderItem<string>>(
     ({item, drag, isActive}) => (
       <ItemRow itemId={item} lifted={isActive} onOpen={onOpen} onMenu={onMenu}>
@@ -55,6 +76,7 @@ export function SortableItemList({
   return (
     <DraggableFlatList
       {...windowedList(safeWindow)}
+      ref={list}
       containerStyle={layout.fill}
       data={order}
       keyExtractor={keyOfRow}

@@ -5,6 +5,7 @@ import {layout} from '../../../theme/layout';
 import {GAP, MAX_FONT_SCALE} from '../../../theme/metrics';
 
 const ROW = {text: 62, padding: 18};
+const NARROW = 350;
 
 export interface RowHandlers {
   onOpen(itemId: string): void;
@@ -14,6 +15,13 @@ export interface RowHandlers {
 export interface ItemListProps extends RowHandlers {
   itemIds: string[];
   header: ReactElement;
+}
+
+export function isNarrow({
+  width,
+  fontScale,
+}: Omit<SafeWindow, 'height'>): boolean {
+  return width / fontScale < NARROW;
 }
 
 /** Rows are all one height, so a list of any length is laid out without measuring. */
