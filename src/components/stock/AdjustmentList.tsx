@@ -8,6 +8,7 @@ import type {RegisterStore} from '../../services/RegisterStore';
 import {layout} from '../../theme/layout';
 import {GAP} from '../../theme/metrics';
 import {themedStyles} from '../../theme/themedStyles';
+import {shortName} from '../../utils/names';
 import {formatDelta} from '../../utils/numbers';
 import {Button} from '../Button';
 import {Text} from '../Text';
@@ -45,7 +46,7 @@ export function AdjustmentList({
             <Text size="small" tone="secondary">
               {formatMoment(t, at, today)}
             </Text>
-            <Text style={layout.fill}>{reason}</Text>
+            <Text style={layout.fill}>{shortName(reason)}</Text>
             <Text bold>{formatDelta(delta)}</Text>
           </View>
         ))}
