@@ -12,7 +12,7 @@ import {
 } from './support/items';
 import {press, tap} from './support/reservations';
 import {expect, test} from './support/test';
-import {drag, longPress} from './support/touch';
+import {drag, longPress, pointIn} from './support/touch';
 
 test('bad numbers are named and kept, and items are added one after another', async ({
   page,
@@ -67,7 +67,7 @@ test('an item that has sold is hidden instead of deleted, and can be shown again
   await expect(page.getByRole('dialog')).toContainText('can only be hidden');
   await press(page, 'Hide');
   await expect(tile(page, CAFE)).toHaveCount(0);
-  await choose(page, 'Hidden (1)');
+  await choose(page, 'Hidden 1');
   await press(page, `Show again: ${CAFE}`);
   await expectNames(page.getByTestId('item-row'), [CAFE, WHALE, SUNSET]);
 });
@@ -84,4 +84,28 @@ test('500 items scroll by touch, show a new one and sell', async ({page}) => {
   await openTab(page, 'Register');
   await sell(page, CAFE);
   await expect(page.getByTestId('today-total')).toHaveText('¥800');
+});
+
+test('a scrolled list reorders by finger, by mouse and by a quick tap', async ({
+  page,
+}) => {
+  await openDemoItems(page, 16);
+  const rows = page.getByTestId('item-row');
+  const handles = button(page, /^Reorder/);
+  await expect(rows).toHaveCount(16);
+  await rows.nth(12).scrollIntoViewIfNeeded();
+  const moved = (await rows.nth(12).getAttribute('aria-label'))!;
+  await drag(page, handles.nth(12), handles.nth(10));
+  await expect(rows.nth(10)).toHaveAccessibleName(moved);
+
+  await handles.nth(10).hover();
+  await page.mouse.down();
+  const {x, y} = await pointIn(handles.nth(11));
+  await page.mouse.move(x, y, {steps: 20});
+  await page.mouse.up();
+  await expect(rows.nth(11)).toHaveAccessibleName(moved);
+
+  await handles.nth(11).tap();
+  await press(page, 'Move down');
+  await expect(rows.nth(12)).toHaveAccessibleName(moved);
 });

@@ -100,7 +100,7 @@ test('today’s total rolls over at midnight', async () => {
 
 test('a hidden total stays hidden after a restart', async () => {
   const {services} = await openRegister();
-  await tap(button(/^Hide today’s total/));
+  await tap(button(/Hide the total$/));
   await restartApp(services);
   expect(screen.getByTestId('today-total')).not.toHaveTextContent(/\d/);
 });

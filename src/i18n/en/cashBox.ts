@@ -44,7 +44,7 @@ export const cashBox = {
   pastCounts: 'Past counts',
   verdict: {matches: 'Matches', over: 'Over', short: 'Short'},
   paid: 'Paid',
-  noneWaiting: 'No one is waiting',
+  noneWaiting: 'Nobody is waiting',
   noneWaitingHint: 'There are no reservations left to hand over.',
   inHandHint: 'What a count should find. Tap an item if yours differs.',
   inHandOf: '{{name}}, {{count}} in hand',

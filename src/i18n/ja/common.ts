@@ -37,7 +37,7 @@ export const common: typeof english = {
   category: {new: '新刊', existing: '既刊', goods: 'グッズ'},
   discard: {
     title: '変更を破棄しますか？',
-    message: '入力した内容はまだ保存されていません。',
+    message: '入力した内容は保存されません。',
     confirm: '破棄する',
     keep: '編集を続ける',
   },

@@ -82,7 +82,7 @@ export const exporting: typeof english = {
     hour: '時間帯',
     number: 'No.',
     customer: 'お名前',
-    prepaid: '事前に支払い済み',
+    prepaid: '支払い済み',
     paid: '受領額',
     due: '未収額',
     reservedAt: '受付日時',

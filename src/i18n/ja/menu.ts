@@ -31,7 +31,7 @@ export const menu: typeof english = {
     clearDetail: 'はじめから囲み直すとき',
   },
   unplaced: {
-    title: '未配置 {{count}}点',
+    title: '未配置 {{count}}種類',
     hint: '画像をドラッグして囲むか、下からタップ',
   },
   allPlaced: {

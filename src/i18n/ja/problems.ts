@@ -3,7 +3,7 @@ import type {problems as english} from '../en/problems';
 export const problems: typeof english = {
   required: '入力してください。',
   notANumber: '「500」のように数字で入力してください。',
-  notWhole: '小数は使えません。整数で入力してください。',
+  notWhole: '整数で入力してください。',
   negative: 'マイナスの数は使えません。',
   misplacedComma: 'カンマの位置が違います（例：1,500）。',
   zero: '0以外の数を入力してください。',
@@ -18,9 +18,9 @@ export const problems: typeof english = {
   belowZero: '「{{name}}」の在庫が{{count}}点足りなくなります。',
   itemHidden: '「{{name}}」は非表示です。「頒布物」タブで再表示できます。',
   itemHasHistory:
-    '「{{name}}」には会計や取り置きの記録があるため、削除できません。非表示にできます。',
+    '「{{name}}」には会計や取り置きの記録があります。削除の代わりに非表示にできます。',
   partOfSet:
-    'セット「{{name}}」に入っているため、削除できません。非表示にできます。',
+    'セット「{{name}}」に入っています。削除の代わりに非表示にできます。',
   partsFixed:
     '「{{name}}」の中身は変更できません。複製して作り直してください。',
   setInSet: 'セット「{{name}}」をほかのセットに入れることはできません。',

@@ -15,7 +15,7 @@ export const register: typeof english = {
   modes: {menu: 'お品書き', grid: 'グリッド', list: 'リスト'},
   category: 'カテゴリ',
   noItems: '頒布物がまだありません',
-  noItemsHint: '本やグッズを追加すると、ここに並びます。',
+  noItemsHint: '追加した本やグッズがここに並びます。',
   addItem: '頒布物を追加',
   cart: 'カート',
   showCart: 'カートを開く',

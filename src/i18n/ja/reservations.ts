@@ -31,7 +31,7 @@ export const reservations: typeof english = {
       '頼まれた分を登録しておくと、レジでうっかり売ってしまうのを防げます。',
     addFirst: '取り置きを追加',
     noMatch: '「{{query}}」は見つかりません',
-    noMatchHint: '名前の一部や、別の表記で試してください。',
+    noMatchHint: '名前の一部や別の表記でお試しください。',
     elsewhere_one: '「すべて」に{{count}}件あります。',
     elsewhere_other: '「すべて」に{{count}}件あります。',
     showAll: 'すべて表示',

@@ -12,10 +12,10 @@ export const sales: typeof english = {
   day: '日付',
   hour: '{{hour}}時',
   chart: '{{day}}の時間帯別の売上：{{hours}}',
-  byOwner: '委託元ごと',
+  byOwner: '委託元別',
   view: '内訳',
   items: {
-    title: '頒布物ごと',
+    title: '頒布物別',
     empty: '頒布物がまだありません',
     emptyHint: '「頒布物」タブで追加すると、ここで売れ行きを確認できます。',
   },

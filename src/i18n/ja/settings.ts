@@ -8,7 +8,7 @@ export const settings: typeof english = {
   animationReduced: '端末が動きを減らす設定の間は止まります。',
   language: '言語 / Language',
   about: 'Kanbaiについて',
-  aboutHint: 'プライバシー・バージョン・ライセンス',
+  aboutHint: 'プライバシーとライセンス',
   version: 'バージョン {{version}}',
   noData: 'データは一切収集しません',
   noDataDetail:
