@@ -46,6 +46,7 @@ export function Header({
           size={titleSize}
           tone={titleTone}
           numberOfLines={1}
+          ellipsizeMode="middle"
           style={[styles.title, !onBack && styles.first]}>
           {title}
         </Text>

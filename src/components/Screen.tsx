@@ -42,6 +42,7 @@ export function Screen({
         ]}>
         {scroll ? (
           <ScrollView
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[layout.page, styles.content]}>
             {children}

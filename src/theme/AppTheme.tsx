@@ -50,8 +50,8 @@ function elementsTheme(mode: Scheme): CreateThemeOptions {
         pad: GUTTER,
         containerStyle: {
           minHeight: TOUCH_LARGE,
-          paddingVertical: 6,
-          paddingHorizontal: 4,
+          paddingVertical: 9,
+          paddingHorizontal: 0,
           backgroundColor: 'transparent',
         },
       },

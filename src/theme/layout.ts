@@ -1,5 +1,11 @@
 import {StyleSheet} from 'react-native';
-import {GAP, GUTTER, READABLE_WIDTH, TOUCH_LARGE} from './metrics';
+import {
+  CARD_PADDING,
+  GAP,
+  GUTTER,
+  READABLE_WIDTH,
+  TOUCH_LARGE,
+} from './metrics';
 
 export const layout = StyleSheet.create({
   fill: {flex: 1},
@@ -23,8 +29,8 @@ export const layout = StyleSheet.create({
     alignSelf: 'center',
     padding: GUTTER,
   },
-  /** A card that holds list rows, which bring their own padding. */
-  rowCard: {paddingHorizontal: 10, paddingVertical: 2},
+  /** A card that holds list rows, which bring their own padding above and below. */
+  rowCard: {paddingHorizontal: CARD_PADDING, paddingVertical: 2},
   /** Lets a list's last row scroll clear of the floating button. */
   aboveFab: {paddingBottom: TOUCH_LARGE + 3 * GUTTER},
 });

@@ -49,7 +49,7 @@ export function ItemTile({offer, size, ...button}: Props): ReactElement {
             <Pill accent="danger" label={t('common.adultOnly')} />
           </View>
         )}
-        {!stockBesidePrice && (
+        {!stockBesidePrice && !isGone(level) && (
           <View style={styles.bottomRight}>
             <Pill accent={stockAccent} label={stock} />
           </View>

@@ -21,7 +21,7 @@ export function StockStamp({
       <View style={[styles.stamp, {borderColor: ink}]}>
         <Text
           bold
-          size={level === 'soldOut' ? 'large' : 'small'}
+          size={level === 'soldOut' ? 'large' : 'tiny'}
           allowFontScaling={false}
           style={[layout.centerText, {color: ink}]}>
           {t(`common.${level}`)}

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import {useDialogs} from '../../context/DialogContext';
 import {layout} from '../../theme/layout';
@@ -31,7 +31,7 @@ export function QuestionDialog(): ReactElement | null {
         kind="soft"
         title={cancelLabel}
         onPress={() => answer(null)}
-        style={layout.fill}
+        style={styles.button}
       />
       <Button
         once
@@ -39,7 +39,7 @@ export function QuestionDialog(): ReactElement | null {
         kind={only.destructive ? 'danger' : 'solid'}
         title={only.label}
         onPress={() => answer(only.value)}
-        style={layout.fill}
+        style={styles.button}
       />
     </View>
   );
@@ -65,3 +65,5 @@ export function QuestionDialog(): ReactElement | null {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({button: {flex: 1, paddingHorizontal: 6}});

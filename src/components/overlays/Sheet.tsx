@@ -96,6 +96,7 @@ export function Sheet({
       </View>
       {scroll ? (
         <ScrollView
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}>
           {children}
@@ -112,6 +113,6 @@ const styles = StyleSheet.create({
   heading: {minHeight: TOUCH_LARGE, paddingLeft: 16, paddingRight: 4},
   gone: {display: 'none'},
   title: {flex: 1, paddingVertical: GUTTER, paddingRight: GUTTER},
-  content: {gap: GUTTER, paddingHorizontal: 16, paddingBottom: GUTTER},
+  content: {gap: GUTTER, paddingHorizontal: 16, paddingBottom: 16},
   footer: {gap: GAP, padding: 16, paddingTop: 4},
 });

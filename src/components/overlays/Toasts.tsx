@@ -1,14 +1,25 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useToast, useToastState} from '../../context/ToastContext';
 import {layout} from '../../theme/layout';
-import {GUTTER, RADIUS, SHADOW, TOUCH, TOUCH_LARGE} from '../../theme/metrics';
+import {
+  GUTTER,
+  RADIUS,
+  SHADOW,
+  TEXT_SIZE,
+  TOUCH,
+  TOUCH_LARGE,
+} from '../../theme/metrics';
 import {themedStyles} from '../../theme/themedStyles';
+import {Figure} from '../Figure';
 import {Icon} from '../Icon';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
+
+/** What the icon, a short message and Undo take of the window. */
+const BESIDE_FIGURE = 232;
 
 /** Toasts lie over the header, clear of the tiles and the pay buttons. Only Undo takes a touch. */
 export function Toasts(): ReactElement {
@@ -16,6 +27,7 @@ export function Toasts(): ReactElement {
   const styles = useStyles();
   const toast = useToast();
   const {notice, offer} = useToastState();
+  const {width} = useWindowDimensions();
   const {top, left, right} = useSafeAreaInsets();
   return (
     <View role="status" style={[styles.area, {top, left, right}]}>
@@ -26,9 +38,14 @@ export function Toasts(): ReactElement {
             <Text tone="onToast" numberOfLines={2} style={layout.shrink}>
               {offer.message}
             </Text>
-            <Text bold size="figure" tone="onToast">
-              {offer.figure}
-            </Text>
+            {offer.figure !== undefined && (
+              <Figure
+                tone="onToast"
+                text={offer.figure}
+                fontSize={TEXT_SIZE.figure}
+                maxWidth={width - BESIDE_FIGURE}
+              />
+            )}
           </View>
           <Touchable
             once
@@ -49,7 +66,7 @@ export function Toasts(): ReactElement {
               name={notice.kind === 'success' ? 'check-circle' : 'alert'}
               tone="onToast"
             />
-            <Text bold tone="onToast" numberOfLines={4} style={layout.fill}>
+            <Text bold tone="onToast" numberOfLines={4} style={styles.notice}>
               {notice.message}
             </Text>
           </View>
@@ -79,6 +96,7 @@ const useStyles = themedStyles(colors => ({
     pointerEvents: 'box-none',
   },
   words: {flex: 1, paddingLeft: 8, pointerEvents: 'none'},
+  notice: {flex: 1, minWidth: 0},
   undo: {
     minHeight: TOUCH,
     flexDirection: 'row',

@@ -11,7 +11,7 @@ import {useToast} from '../../context/ToastContext';
 import {useToday} from '../../context/useToday';
 import {wentThroughBox} from '../../domain/cashBox';
 import {formatMoment} from '../../i18n/format';
-import {GAP, GUTTER} from '../../theme/metrics';
+import {GAP} from '../../theme/metrics';
 import type {CashMove} from '../../types/cashBox';
 import {indexById} from '../../utils/collections';
 import {shortName} from '../../utils/names';
@@ -79,6 +79,6 @@ export function PrepaymentSheet({moves, onClose}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: {paddingHorizontal: GUTTER, paddingBottom: GAP},
-  hint: {paddingHorizontal: 4, paddingBottom: GAP},
+  list: {paddingHorizontal: 16, paddingBottom: GAP},
+  hint: {paddingBottom: GAP},
 });

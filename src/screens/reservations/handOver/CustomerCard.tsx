@@ -4,13 +4,22 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Text} from '../../../components/Text';
+import type {TextSize} from '../../../theme/metrics';
 import type {Reservation} from '../../../types/records';
 import {widthInEms} from '../../../utils/textWidth';
 import {LabelAndStatus} from '../LabelAndStatus';
 
 // Beyond these, a label or a note would push the goods off the screen.
-const SHORT_LABEL_EMS = 16;
+const LABEL_EMS = {display: 16, title: 40};
 const SHORT_NOTE = {ems: 120, lines: 3};
+
+function labelSize(label: string): TextSize {
+  const ems = widthInEms(label);
+  if (ems <= LABEL_EMS.display) {
+    return 'display';
+  }
+  return ems <= LABEL_EMS.title ? 'title' : 'body';
+}
 
 function Note({text}: {text: string}): ReactElement {
   const {t} = useTranslation();
@@ -42,13 +51,12 @@ export function CustomerCard({
 }: {
   reservation: Reservation;
 }): ReactElement {
-  const short = widthInEms(customerLabel) <= SHORT_LABEL_EMS;
   return (
     <Card>
       <View>
         <LabelAndStatus
           role="heading"
-          size={short ? 'display' : 'title'}
+          size={labelSize(customerLabel)}
           label={customerLabel}
           status={status}
         />

@@ -49,7 +49,7 @@ export function WaitingReservation({
             }
           />
           <IconButton
-            icon="dots-horizontal"
+            icon="dots-vertical"
             label={t('reservations.moreFor', {label: customerLabel})}
             onPress={() => showMenu(reservation)}
           />

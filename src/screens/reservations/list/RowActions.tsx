@@ -42,7 +42,7 @@ export function RowActions({
       <View style={styles.buttons}>
         <IconButton
           once
-          icon="dots-horizontal"
+          icon="dots-vertical"
           tone="secondary"
           label={t('reservations.moreFor', {label})}
           onPress={() => onMore(reservation)}
