@@ -36,11 +36,14 @@ export function TextField({
   search = false,
   accessory,
   defaultValue,
+  onFocus,
+  onBlur,
   ref,
   ...props
 }: TextFieldProps): ReactElement {
   const colors = usePalette();
   const [initialText] = useState(defaultValue);
+  const [focused, setFocused] = useState(false);
   const input = useRef<TextInput & InputProps>(null);
   useImperativeHandle(
     ref,
@@ -50,6 +53,7 @@ export function TextField({
     }),
     [],
   );
+  const accent = error ? colors.danger : colors.primary;
   return (
     <Input
       ref={input}
@@ -75,10 +79,19 @@ export function TextField({
       errorProps={error ? {role: 'alert'} : undefined}
       inputContainerStyle={[
         search && {backgroundColor: colors.card},
-        Boolean(error) && {borderColor: colors.danger},
+        (focused || Boolean(error)) && {borderColor: accent},
+        focused && {boxShadow: `0 0 0 1px ${accent}`},
       ]}
       // Always an array: Elements lets a bare undefined replace the theme's style.
-      inputStyle={[props.multiline && styles.multiline]}
+      inputStyle={[styles.text, props.multiline && styles.multiline]}
+      onFocus={event => {
+        setFocused(true);
+        onFocus?.(event);
+      }}
+      onBlur={event => {
+        setFocused(false);
+        onBlur?.(event);
+      }}
       {...props}
     />
   );
@@ -88,5 +101,7 @@ const styles = StyleSheet.create({
   label: {marginBottom: 3},
   searchIcon: {paddingLeft: 12, paddingRight: 0},
   accessory: {paddingRight: 0},
+  // The whole box shows the focus, icons included.
+  text: {outlineStyle: 'solid', outlineWidth: 0},
   multiline: {minHeight: 76, textAlignVertical: 'top'},
 });

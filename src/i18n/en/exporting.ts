@@ -4,7 +4,7 @@ export const exporting = {
     xlsx: {
       name: 'Excel workbook',
       holds:
-        'Totals, stock, sales and reservations, a sheet each. Has customer labels in it.',
+        'Totals, stock, sales and reservations, a sheet each. Includes customer labels.',
     },
     csv: {
       name: 'CSV',

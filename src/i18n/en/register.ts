@@ -13,7 +13,7 @@ export const register = {
   modes: {menu: 'Menu image', grid: 'Grid', list: 'List'},
   category: 'Category',
   noItems: 'Nothing to sell yet',
-  noItemsHint: 'Add your books and goods, and they appear here as buttons.',
+  noItemsHint: 'The books and goods you add appear here.',
   addItem: 'Add an item',
   cart: 'Cart',
   showCart: 'Show the cart',

@@ -96,7 +96,7 @@ export const reservations = {
     title: 'Sale',
     completed: 'Completed',
     voided: 'Voided',
-    voidedHint: 'This sale was voided. It counts in no total.',
+    voidedHint: 'This sale was voided. It isn’t counted in any total.',
     id: 'Sale id {{id}}',
     reservation: 'Reservation for {{label}}',
     void: 'Void this sale',

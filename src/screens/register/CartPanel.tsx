@@ -30,5 +30,11 @@ const useStyles = themedStyles(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  footer: {gap: 4, padding: GUTTER, paddingTop: 0},
+  footer: {
+    gap: 4,
+    padding: GUTTER,
+    paddingTop: 0,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
 }));
