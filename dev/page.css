@@ -60,3 +60,9 @@ html {
   height: 100%;
   object-fit: cover;
 }
+
+/* Unlike a phone, react-native-web subtracts a positioned list's scroll when it measures a row, which misplaces drags. */
+#root [data-testid='item-list'] {
+  position: static;
+  transform: none;
+}

@@ -18,6 +18,7 @@ import {IconButton} from '../IconButton';
 import {Sheet} from '../overlays/Sheet';
 import {Segmented} from '../Segmented';
 import {Text} from '../Text';
+import {useSafeWindow} from '../useSafeWindow';
 import {HeldBanner} from './HeldBanner';
 import {StockLedger} from './StockLedger';
 import {useAdjustForm} from './useAdjustForm';
@@ -30,6 +31,7 @@ function Outcome({
   delta: number | null;
 }): ReactElement {
   const {t} = useTranslation();
+  const styles = useStyles();
   const after = inHand + (delta ?? 0);
   const words = t(delta === 0 ? 'items.stock.matches' : 'items.stock.outcome', {
     before: formatCount(inHand),
@@ -37,7 +39,7 @@ function Outcome({
     delta: delta === null ? '?' : formatDelta(delta),
   });
   return (
-    <Text bold tone={after < 0 ? 'danger' : 'text'} style={layout.centerText}>
+    <Text bold tone={after < 0 ? 'danger' : 'text'} style={styles.outcome}>
       {words}
     </Text>
   );
@@ -56,15 +58,23 @@ export function AdjustSheet({
   const catalog = useBooth(booth => booth.catalog);
   const form = useAdjustForm(item, catalog, onClose);
   const {control, mode, held} = form;
+  const {width, height} = useSafeWindow();
+  const inRow = !held && width > height;
   const footer = (
-    <>
+    <View style={inRow ? layout.row : layout.stack}>
       {held ? (
         <HeldBanner held={held} onFollow={onClose} />
       ) : (
         <Outcome inHand={ledgerOf(item, catalog).inHand} delta={form.delta} />
       )}
-      <Button once large title={t('common.save')} onPress={form.save} />
-    </>
+      <Button
+        once
+        large
+        title={t('common.save')}
+        onPress={form.save}
+        style={inRow && styles.save}
+      />
+    </View>
   );
   return (
     <Sheet title={shortName(item.name)} onClose={form.close} footer={footer}>
@@ -132,6 +142,8 @@ export function AdjustSheet({
 }
 
 const useStyles = themedStyles(colors => ({
+  outcome: {flexGrow: 1, flexShrink: 1, textAlign: 'center'},
+  save: {width: '40%'},
   steps: {flexDirection: 'row'},
   ledger: {paddingTop: GUTTER, borderTopWidth: 1, borderColor: colors.border},
 }));

@@ -35,7 +35,10 @@ export function ItemsScreen(): ReactElement {
     (itemId: string) => navigation.navigate('ItemEditor', {itemId}),
     [navigation],
   );
-  const add = (): void => navigation.navigate('ItemEditor', {});
+  const add = (): void => {
+    setWantsHidden(false);
+    navigation.navigate('ItemEditor', {});
+  };
 
   if (wantsHidden && hiddenIds.length === 0) {
     setWantsHidden(false);

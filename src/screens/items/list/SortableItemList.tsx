@@ -24,6 +24,7 @@ import {
   type ItemListProps,
 } from './itemList';
 import {ItemRow} from './ItemRow';
+import {useEdgeScroll} from './useEdgeScroll';
 import {useReorder} from './useReorder';
 
 type DragValues = Parameters<
@@ -47,6 +48,8 @@ export function SortableItemList({
   const safeWindow = useSafeWindow();
   const {order, drop, askWhere} = useReorder(itemIds);
   const [headerHeight, setHeaderHeight] = useState(0);
+  const [dragging, setDragging] = useState(false);
+  const scrollEdge = useEdgeScroll(dragging);
   const dragValues = useRef<DragValues>(null);
   const length = rowHeight(safeWindow.fontScale) + GAP;
   const margin = Math.max(0, safeWindow.width - READABLE_WIDTH) / 2 + GUTTER;
@@ -77,6 +80,7 @@ export function SortableItemList({
     <DraggableFlatList
       {...windowedList(safeWindow)}
       ref={list}
+      testID="item-list"
       containerStyle={layout.fill}
       data={order}
       keyExtractor={keyOfRow}
@@ -102,6 +106,7 @@ export function SortableItemList({
           LET_GO_MS,
         )
       }
+      autoscrollThreshold={scrollEdge}
       animationConfig={SPRING}
       // The list clears these only when its order changes. Left as they are, they throw off the next drag.
       onAnimValInit={values => {
@@ -109,12 +114,14 @@ export function SortableItemList({
       }}
       onDragBegin={() => {
         dragValues.current?.touchTranslate.set(0);
+        setDragging(true);
         haptics.play('tap');
       }}
       onDragEnd={drag => {
         if (drag.from === drag.to) {
           dragValues.current?.activeIndexAnim.set(-1);
         }
+        setDragging(false);
         drop(drag);
       }}
     />
