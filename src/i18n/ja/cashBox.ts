@@ -4,7 +4,7 @@ export const cashBox: typeof english = {
   title: 'レジ締め',
   parts: {cash: '現金', waiting: '未渡し {{count}}', inHand: '手元の数'},
   noFloat: '釣り銭が未入力です',
-  noFloatHint: '開場前に入力しておくと、撤収のときに現金と売上を照合できます。',
+  noFloatHint: '開場前に入力しておくと、\n撤収時に売上と照合できます。',
   enterFloat: '釣り銭を入力',
   startFloat: {
     title: '釣り銭',
@@ -45,7 +45,7 @@ export const cashBox: typeof english = {
   verdict: {matches: '一致', over: '過剰', short: '不足'},
   paid: '支払い済み',
   noneWaiting: '未渡しはありません',
-  noneWaitingHint: 'お渡し待ちの取り置きは残っていません。',
+  noneWaitingHint: '渡し忘れの取り置きはありません。',
   inHandHint: '手元にあるはずの数です。合わないときはタップして調整できます。',
   inHandOf: '{{name}}、手元{{count}}点',
   setAside: 'うち取り置き{{count}}点',

@@ -6,7 +6,7 @@ export const events: typeof english = {
   duplicate: 'イベントを複製',
   none: 'イベントがまだありません',
   noneHint:
-    '次のイベントを登録しましょう。\n電波がなくても使えます。\nデータはこの端末だけに保存されます。',
+    '次のイベントを登録しましょう。\n電波がなくても使えます。\nデータはこの端末だけに残ります。',
   today: '本日',
   noItems: '頒布物なし',
   kinds_one: '頒布物{{count}}種類',

@@ -27,11 +27,10 @@ export const reservations: typeof english = {
     filter: '状態',
     handOverTo: '「{{label}}」にお渡し',
     empty: '取り置きはまだありません',
-    emptyHint:
-      '頼まれた分を登録しておくと、レジでうっかり売ってしまうのを防げます。',
+    emptyHint: '頼まれた分を登録しておけば、\nうっかり売る心配がありません。',
     addFirst: '取り置きを追加',
     noMatch: '「{{query}}」は見つかりません',
-    noMatchHint: '名前の一部や別の表記でお試しください。',
+    noMatchHint: '名前の一部でも検索できます。',
     elsewhere_one: '「すべて」に{{count}}件あります。',
     elsewhere_other: '「すべて」に{{count}}件あります。',
     showAll: 'すべて表示',

@@ -17,13 +17,13 @@ export const sales: typeof english = {
   items: {
     title: '頒布物別',
     empty: '頒布物がまだありません',
-    emptyHint: '「頒布物」タブで追加すると、ここで売れ行きを確認できます。',
+    emptyHint: '「頒布物」タブで追加すると、\nここで売れ行きを確認できます。',
   },
   history: {
     title: '会計の履歴',
     empty: '会計はまだありません',
     emptyHint:
-      'レジで会計するとここに並びます。あとから取り消すこともできます。',
+      'レジで会計するとここに並びます。\nあとから取り消すこともできます。',
   },
   columns: {name: '頒布物', sold: '頒布数', revenue: '売上', left: '残り'},
   itemFigures: '頒布数{{sold}}、売上{{revenue}}、残り{{left}}',
