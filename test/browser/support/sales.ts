@@ -11,7 +11,7 @@ export function figures(page: Page, label: string): Locator {
 }
 
 export function historyRows(page: Page): Locator {
-  return page.getByRole('button', {name: /\d:\d\d.* ×\d.* ¥/});
+  return page.getByRole('button', {name: /\d:\d\d.* ¥.* ×\d/});
 }
 
 export async function showOnSales(page: Page, view: 'By item' | 'History') {

@@ -1,12 +1,14 @@
 import {Card} from '@rneui/themed';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {Chips} from '../../../components/Chips';
 import {Text} from '../../../components/Text';
 import {useBooth} from '../../../context/BoothContext';
 import {daysWithSales} from '../../../domain/salesReport';
 import {totalsOn} from '../../../domain/totals';
 import {formatDay} from '../../../i18n/format';
+import {layout} from '../../../theme/layout';
 import type {Day, Totals} from '../../../types/records';
 import {formatYen} from '../../../utils/numbers';
 import {formatCounts} from '../counts';
@@ -32,9 +34,16 @@ export function ChartCard(): ReactElement {
   const day = days.find(candidate => candidate === chosen) ?? days[0];
   return (
     <Card>
-      <Text bold role="heading">
-        {t('sales.byHour')}
-      </Text>
+      <View style={layout.row}>
+        <Text bold role="heading" style={layout.fill}>
+          {t('sales.byHour')}
+        </Text>
+        {day !== undefined && days.length === 1 && (
+          <Text size="small" tone="secondary">
+            {formatDay(t, day, 'short')}
+          </Text>
+        )}
+      </View>
       {day !== undefined && days.length > 1 && (
         <>
           <Chips

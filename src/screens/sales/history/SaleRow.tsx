@@ -40,22 +40,24 @@ export const SaleRow = memo(function Row({
       style={[card.slice, first && card.top, last && card.bottom]}>
       <View style={[layout.row, styles.row, !first && card.ruled]}>
         <View style={layout.fill}>
-          <View style={[layout.row, styles.heading]}>
-            <Text bold tone={tone}>
-              {formatMoment(t, sale.at, today)}
+          <View style={layout.row}>
+            <View style={[layout.row, styles.heading]}>
+              <Text bold tone={tone}>
+                {formatMoment(t, sale.at, today)}
+              </Text>
+              {voided && <Pill accent="danger" label={t('sales.voided')} />}
+              {sale.reservationId !== null && (
+                <Pill label={t('sales.reservation')} />
+              )}
+            </View>
+            <Text bold size="large" tone={tone} style={voided && styles.struck}>
+              {formatYen(sale.total)}
             </Text>
-            {voided && <Pill accent="danger" label={t('sales.voided')} />}
-            {sale.reservationId !== null && (
-              <Pill label={t('sales.reservation')} />
-            )}
           </View>
           <Text size="small" tone="secondary" numberOfLines={2}>
             {lines}
           </Text>
         </View>
-        <Text bold size="large" tone={tone} style={voided && styles.struck}>
-          {formatYen(sale.total)}
-        </Text>
         <Icon name="chevron-right" size={20} tone="secondary" />
       </View>
     </Touchable>
@@ -64,6 +66,6 @@ export const SaleRow = memo(function Row({
 
 const styles = StyleSheet.create({
   row: {minHeight: TOUCH_LARGE, paddingVertical: GAP},
-  heading: {flexWrap: 'wrap', rowGap: 2},
+  heading: {flex: 1, flexWrap: 'wrap', rowGap: 2},
   struck: {textDecorationLine: 'line-through'},
 });
