@@ -3,6 +3,8 @@ import {widthInEms} from './textWidth';
 /** A character with the marks, skin tones and joined emoji that belong to it. */
 const CHARACTER =
   /[\u{1f1e6}-\u{1f1ff}]{2}|[^](?:\u200d[^]|[\u0300-\u036f]|[\u3099\u309a]|\u20e3|\ufe0f|[\u{1f3fb}-\u{1f3ff}])*/gu;
+/** Japanese has no spaces, but a word mostly starts where kanji follow kana, or katakana follow anything else. */
+const WORD_START = /^(?:[ぁ-んァ-ー][一-龯]|[ぁ-ん一-龯][ァ-ヴ])$/;
 /** In ems. */
 const SHORT_NAME = {start: 18, ending: 6};
 
@@ -40,16 +42,37 @@ export function splitEnding(
   );
 }
 
-/** Splits off as much as fits on a line, at a space if there is one. */
+/** The last start of a Japanese word up to `cut`, if all that follows it fits on one more line. */
+function wordStartNear(
+  characters: readonly string[],
+  cut: number,
+  ems: number,
+): number {
+  const earliest =
+    characters.length - countWithin([...characters].reverse(), ems);
+  for (let index = cut; index >= Math.max(2, earliest); index--) {
+    if (WORD_START.test(characters.slice(index - 1, index + 1).join(''))) {
+      return index;
+    }
+  }
+  return cut;
+}
+
+/** Splits off as much as fits on a line, between words if it can. */
 export function splitLine(
   name: string,
   ems: number,
 ): [line: string, rest: string] {
   const characters = charactersOf(name);
   const fitting = countWithin(characters, ems);
-  const space =
-    fitting < characters.length ? characters.lastIndexOf(' ', fitting) : -1;
-  const [line, rest] = cutAt(characters, space > 1 ? space : fitting);
+  if (fitting === characters.length) {
+    return [name, ''];
+  }
+  const space = characters.lastIndexOf(' ', fitting);
+  const [line, rest] = cutAt(
+    characters,
+    space > 1 ? space : wordStartNear(characters, fitting, ems),
+  );
   return [line, rest.trimStart()];
 }
 

@@ -50,3 +50,15 @@ test('long names are cut in the middle, so volumes can be told apart', () => {
     );
   }
 });
+
+test.each([
+  ['星降る街の喫茶店', 7, ['星降る街の', '喫茶店']],
+  ['夕凪スケッチ', 5, ['夕凪', 'スケッチ']],
+  ['くじらの灯台', 6, ['くじらの灯台', '']],
+  ['森の郵便配達人日記', 5, ['森の郵便配', '達人日記']],
+])(
+  '%s breaks between words at %i ems, unless that would hide some of it',
+  (name, ems, lines) => {
+    expect(splitLine(name, ems)).toEqual(lines);
+  },
+);

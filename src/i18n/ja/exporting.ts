@@ -10,7 +10,7 @@ export const exporting: typeof english = {
     },
     csv: {
       name: 'CSV',
-      holds: '会計の明細を1行ずつ。お名前は含みません。',
+      holds: '明細を1行ずつ。お名前は含みません。',
     },
   },
   working: 'ファイルを作成中…',
