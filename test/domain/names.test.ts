@@ -29,7 +29,7 @@ test.each([
 
 test.each([
   ['Whale Lighthouse', ['Whale', 'Lighthouse']],
-  ['𠮷田の喫茶店', ['𠮷田の喫', '茶店']],
+  ['𠮷田の喫茶店', ['𠮷田の', '喫茶店']],
   ['A zine', ['A zine', '']],
 ])('a line of "%s" breaks at a space if it can', (name, parts) => {
   expect(splitLine(name, 4)).toEqual(parts);
