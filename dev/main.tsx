@@ -18,10 +18,7 @@ function suppressContextMenu(event: Event): void {
 
 /** A browser clicks whatever is under a finger that lifts, even a dialog that its long press has just opened. */
 function suppressStrayClick(event: TouchEvent): void {
-  const {clientX, clientY} = event.changedTouches[0]!;
-  const dialog = document
-    .elementFromPoint(clientX, clientY)
-    ?.closest('[role=dialog]');
+  const dialog = [...document.querySelectorAll('[role=dialog]')].at(-1);
   if (event.cancelable && dialog && !dialog.contains(event.target as Node)) {
     event.preventDefault();
   }

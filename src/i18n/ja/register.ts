@@ -9,7 +9,7 @@ export const register: typeof english = {
   },
   tabWithWaiting: '{{label}}、未渡し{{count}}件',
   today: '本日の売上',
-  hideToday: '本日の売上を隠す、{{total}}',
+  hideToday: '本日の売上 {{total}}を隠す',
   showToday: '本日の売上を表示',
   mode: 'レジの表示',
   modes: {menu: 'お品書き', grid: 'グリッド', list: 'リスト'},

@@ -39,7 +39,11 @@ export function FlyToCart({
   useImperativeHandle(
     ref,
     () => ({
-      launch: next => setFlight(last => ({...next, key: (last?.key ?? 0) + 1})),
+      // A frame late, so that the new total never waits for the decoration.
+      launch: next =>
+        requestAnimationFrame(() =>
+          setFlight(last => ({...next, key: (last?.key ?? 0) + 1})),
+        ),
     }),
     [],
   );
