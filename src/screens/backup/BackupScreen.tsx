@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useBackUp} from '../../components/backup/useBackUp';
 import {Button} from '../../components/Button';
 import {Screen} from '../../components/Screen';
 import {TopicCard} from '../../components/TopicCard';
 import {useEvents} from '../../context/useEvents';
 import type {ScreenProps} from '../../types/routes';
 import {RestoreCard} from './RestoreCard';
-import {useBackUp} from './useBackUp';
 
 export function BackupScreen({
   navigation,

@@ -1,5 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useProgress} from '../../components/backup/useProgress';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Sheet} from '../../components/overlays/Sheet';
@@ -14,7 +15,6 @@ import {
 } from '../../services/backup/limits';
 import type {IncomingFile} from '../../services/files';
 import {BackupContents, type Review} from './BackupContents';
-import {useProgress} from './useProgress';
 
 interface Props {
   idsHere: readonly string[];

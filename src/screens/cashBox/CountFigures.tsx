@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Figure} from '../../components/Figure';
 import {Text} from '../../components/Text';
+import {useCardSpace} from '../../components/useCardSpace';
 import {valueOfPiles} from '../../domain/cashBox';
 import {differenceOf} from '../../domain/closing';
 import {layout} from '../../theme/layout';
@@ -10,7 +11,6 @@ import {GAP, TEXT_SIZE} from '../../theme/metrics';
 import type {Tone} from '../../theme/palette';
 import type {CashPile} from '../../types/cashBox';
 import {formatYen, formatYenDelta} from '../../utils/numbers';
-import {useCardSpace} from '../sales/useCardSpace';
 import {verdictOn} from './verdict';
 
 interface Props {

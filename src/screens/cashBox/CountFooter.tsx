@@ -3,6 +3,7 @@ import {useFormState, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, View} from 'react-native';
 import {Button} from '../../components/Button';
+import {useCardSpace} from '../../components/useCardSpace';
 import {useBooth} from '../../context/BoothContext';
 import {useServices} from '../../context/ServicesContext';
 import {useToast} from '../../context/ToastContext';
@@ -12,7 +13,6 @@ import {layout} from '../../theme/layout';
 import {CARD_PADDING, RADIUS} from '../../theme/metrics';
 import {themedStyles} from '../../theme/themedStyles';
 import type {CashCount} from '../../types/cashBox';
-import {useCardSpace} from '../sales/useCardSpace';
 import {CountFigures} from './CountFigures';
 import type {CashForm} from './PileFields';
 

@@ -4,13 +4,13 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Pill} from '../../components/Pill';
 import {Text} from '../../components/Text';
+import {useCardSpace} from '../../components/useCardSpace';
 import {useToday} from '../../context/useToday';
 import {differenceOf} from '../../domain/closing';
 import {formatMoment} from '../../i18n/format';
 import {layout} from '../../theme/layout';
 import type {CashCount} from '../../types/cashBox';
 import {formatCount, formatYen} from '../../utils/numbers';
-import {useCardSpace} from '../sales/useCardSpace';
 import {CountFigures} from './CountFigures';
 import {verdictOn} from './verdict';
 

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {FlatList} from 'react-native';
+import {useBackUp} from '../../components/backup/useBackUp';
 import {useToday} from '../../context/useToday';
 import {layout} from '../../theme/layout';
 import type {EventSummary} from '../../types/booth';
-import {useBackUp} from '../backup/useBackUp';
 import {EventRow} from './EventRow';
 import {useEventActions} from './useEventActions';
 

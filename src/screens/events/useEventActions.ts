@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
+import type {BackUp} from '../../components/backup/useBackUp';
 import {useDialogs, type Choice} from '../../context/DialogContext';
 import {useOpenEvent} from '../../context/OpenEventContext';
 import {useServices} from '../../context/ServicesContext';
@@ -10,7 +11,6 @@ import {releaseImages} from '../../services/releaseImages';
 import type {EventSummary} from '../../types/booth';
 import {shortName} from '../../utils/names';
 import {formatCount} from '../../utils/numbers';
-import type {BackUp} from '../backup/useBackUp';
 
 export type EventAction =
   'open' | 'menu' | 'edit' | 'duplicate' | 'backUp' | 'delete';

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View, type ListRenderItem} from 'react-native';
 import {EmptyState} from '../../components/EmptyState';
 import {Segmented} from '../../components/Segmented';
+import {useCardSpace} from '../../components/useCardSpace';
 import {useBooth} from '../../context/BoothContext';
 import {useToday} from '../../context/useToday';
 import {idsInSets} from '../../domain/salesReport';
@@ -18,7 +19,6 @@ import {ItemSalesRow} from './itemTable/ItemSalesRow';
 import {TableHeading} from './itemTable/TableHeading';
 import {OwnersCard} from './OwnersCard';
 import {TotalsCard} from './TotalsCard';
-import {useCardSpace} from './useCardSpace';
 
 const VIEWS = ['items', 'history'] as const;
 type SalesView = (typeof VIEWS)[number];

@@ -6,6 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {Figure} from '../../components/Figure';
 import {Text} from '../../components/Text';
+import {useCardSpace} from '../../components/useCardSpace';
 import {useBooth} from '../../context/BoothContext';
 import {sumTotals} from '../../domain/totals';
 import {layout} from '../../theme/layout';
@@ -13,7 +14,6 @@ import {GUTTER, TEXT_SIZE} from '../../theme/metrics';
 import {formatYen} from '../../utils/numbers';
 import {formatCounts} from './counts';
 import {ExportSheet} from './ExportSheet';
-import {useCardSpace} from './useCardSpace';
 
 export function TotalsCard(): ReactElement {
   const {t} = useTranslation();

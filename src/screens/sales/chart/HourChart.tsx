@@ -2,13 +2,13 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Svg, {G, Rect, Text as SvgText} from 'react-native-svg';
+import {useCardSpace} from '../../../components/useCardSpace';
 import {hoursOfDay} from '../../../domain/salesReport';
 import {formatDay} from '../../../i18n/format';
 import {FONT} from '../../../theme/metrics';
 import {usePalette} from '../../../theme/themedStyles';
 import type {Day, HourTotals} from '../../../types/records';
 import {formatYen} from '../../../utils/numbers';
-import {useCardSpace} from '../useCardSpace';
 import {chartLayout} from './chartLayout';
 
 interface Props {

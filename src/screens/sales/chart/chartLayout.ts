@@ -1,6 +1,6 @@
+import type {CardSpace} from '../../../components/useCardSpace';
 import {GAP, TEXT_SIZE} from '../../../theme/metrics';
 import {widthInEms} from '../../../utils/textWidth';
-import type {CardSpace} from '../useCardSpace';
 
 const TALLEST_BAR = 96;
 const WIDEST_BAR = 44;

@@ -1,10 +1,10 @@
 import type {TFunction} from 'i18next';
+import type {CardSpace} from '../../../components/useCardSpace';
 import {ledgerOf} from '../../../domain/stock';
 import {GUTTER, TEXT_SIZE} from '../../../theme/metrics';
 import type {Catalog} from '../../../types/records';
 import {formatCount, formatYen} from '../../../utils/numbers';
 import {widthInEms} from '../../../utils/textWidth';
-import type {CardSpace} from '../useCardSpace';
 
 const MIN_NAME_EMS = 8;
 const ROOMY_WIDTH = 520;

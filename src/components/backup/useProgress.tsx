@@ -1,9 +1,9 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Sheet} from '../../components/overlays/Sheet';
-import {ProgressBar} from '../../components/ProgressBar';
 import type {OnProgress} from '../../services/backup/format';
 import {yieldToUi} from '../../utils/batches';
+import {Sheet} from '../overlays/Sheet';
+import {ProgressBar} from '../ProgressBar';
 
 type Task = 'writing' | 'reading' | 'restoring';
 

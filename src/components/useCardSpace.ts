@@ -1,11 +1,11 @@
 import {useMemo} from 'react';
-import {useSafeWindow} from '../../components/useSafeWindow';
 import {
   CARD_PADDING,
   GUTTER,
   MAX_FONT_SCALE,
   READABLE_WIDTH,
-} from '../../theme/metrics';
+} from '../theme/metrics';
+import {useSafeWindow} from './useSafeWindow';
 
 export interface CardSpace {
   width: number;
