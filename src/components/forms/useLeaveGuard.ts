@@ -1,20 +1,6 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef} from 'react';
-import {useTranslation} from 'react-i18next';
-import {useDialogs} from '../../context/DialogContext';
-
-export function useConfirmDiscard(): () => Promise<boolean> {
-  const {t} = useTranslation();
-  const dialogs = useDialogs();
-  return () =>
-    dialogs.confirm({
-      title: t('common.discard.title'),
-      message: t('common.discard.message'),
-      confirmLabel: t('common.discard.confirm'),
-      cancelLabel: t('common.discard.keep'),
-      destructive: true,
-    });
-}
+import {useConfirmDiscard} from './useConfirmDiscard';
 
 /** Asks before a changed form is left. Call the result after saving, to leave with no question. */
 export function useLeaveGuard(changed: boolean): () => void {

@@ -17,7 +17,7 @@ import {
 import type {Catalog, Item} from '../../types/records';
 import {shortName} from '../../utils/names';
 import {formatDelta} from '../../utils/numbers';
-import {useConfirmDiscard} from '../forms/useLeaveGuard';
+import {useConfirmDiscard} from '../forms/useConfirmDiscard';
 import {heldBack, type Held} from './HeldBanner';
 
 interface Entry {

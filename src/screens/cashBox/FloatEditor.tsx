@@ -7,7 +7,7 @@ import {AmountRow} from '../../components/AmountRow';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {FormField} from '../../components/forms/FormField';
-import {useConfirmDiscard} from '../../components/forms/useLeaveGuard';
+import {useConfirmDiscard} from '../../components/forms/useConfirmDiscard';
 import {Layer} from '../../components/overlays/Layer';
 import {Screen} from '../../components/Screen';
 import {Segmented} from '../../components/Segmented';

@@ -2,6 +2,7 @@ import {useCallback, useEffect, useState, type ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
+import {useFormExit} from '../../components/forms/useFormExit';
 import {ProgressBar} from '../../components/ProgressBar';
 import {Screen} from '../../components/Screen';
 import {useBooth} from '../../context/BoothContext';
@@ -15,7 +16,6 @@ import {newId} from '../../utils/newId';
 import {BatchEntry, type Batch} from './batch/BatchEntry';
 import {useBatchPhotos} from './batch/useBatchPhotos';
 import {CategoryChoice} from './CategoryChoice';
-import {useFormExit} from './useFormExit';
 
 export function AddFromPhotosScreen({
   navigation,

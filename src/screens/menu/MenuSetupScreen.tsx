@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
-import {useLeaveGuard} from '../../components/forms/useLeaveGuard';
+import {useFormExit} from '../../components/forms/useFormExit';
 import {PhotoBanner} from '../../components/photos/PhotoBanner';
 import {Screen} from '../../components/Screen';
 import {useDialogs} from '../../context/DialogContext';
@@ -21,15 +21,14 @@ export function MenuSetupScreen({
   const {t} = useTranslation();
   const dialogs = useDialogs();
   const draft = useMenuDraft();
-  const allowLeaving = useLeaveGuard(draft.changed);
+  const exit = useFormExit(draft.changed);
   const [missingName, setMissingName] = useState<string | null>(null);
   const {image, busy, error} = draft;
   const missing = image?.name === missingName;
 
   const save = useAction(async () => {
     await draft.save();
-    allowLeaving();
-    navigation.goBack();
+    exit();
   });
 
   const changeImage = useAction(async () => {

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {FormField} from '../../../components/forms/FormField';
 import {SaveButtons} from '../../../components/forms/SaveButtons';
-import {useLeaveGuard} from '../../../components/forms/useLeaveGuard';
+import {useFormExit} from '../../../components/forms/useFormExit';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {useBooth} from '../../../context/BoothContext';
@@ -36,11 +36,7 @@ export function ReservationForm({
   const eventId = useBooth(booth => booth.event.id);
   const {form, stock, quote, linesError, step, prepaid, setPrepaid} =
     useReservationForm({reservation, payment});
-  const allowLeaving = useLeaveGuard(form.formState.isDirty);
-  const leave = (): void => {
-    allowLeaving();
-    navigation.goBack();
-  };
+  const leave = useFormExit(form.formState.isDirty);
   const cancel = useCancelReservation(leave);
   const save = useSaveReservation(quote, payment);
   const saveThen = (next: () => void): (() => void) =>

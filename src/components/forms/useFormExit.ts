@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useLeaveGuard} from '../../components/forms/useLeaveGuard';
+import {useLeaveGuard} from './useLeaveGuard';
 
 /** Guards a changed form, and gives the way out once it is saved. */
 export function useFormExit(changed: boolean): () => void {
