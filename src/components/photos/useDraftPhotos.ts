@@ -1,24 +1,9 @@
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {useServices} from '../../context/ServicesContext';
-import {createDraftImages, type DraftImages} from '../../services/draftImages';
+import type {DraftImages} from '../../services/draftImages';
 import type {ImageUse} from '../../services/ImageStore';
 import type {StoredImage} from '../../types/records';
-
-/** A form's image files. Those left without a record are removed once the form has gone. */
-export function useDraftImages(
-  use: ImageUse,
-  savedName: string | null,
-): DraftImages {
-  const services = useServices();
-  const [images] = useState(() => createDraftImages(services, use, savedName));
-  useEffect(
-    () => () => {
-      images.close();
-    },
-    [images],
-  );
-  return images;
-}
+import {useDraftImages} from './useDraftImages';
 
 export interface DraftPhotos extends Pick<DraftImages, 'save'> {
   /** True while a photo is being copied. Saving the form then would leave it out. */

@@ -18,7 +18,7 @@ import type {Catalog, Item} from '../../types/records';
 import {shortName} from '../../utils/names';
 import {formatDelta} from '../../utils/numbers';
 import {useConfirmDiscard} from '../forms/useConfirmDiscard';
-import {heldBack, type Held} from './HeldBanner';
+import {heldBack, type Held} from './heldBack';
 
 interface Entry {
   copies: string;

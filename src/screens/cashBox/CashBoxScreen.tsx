@@ -15,7 +15,8 @@ import {ExpectedCard} from './ExpectedCard';
 import {InHandList} from './InHandList';
 import {NoFloat} from './NoFloat';
 import {PastCounts} from './PastCounts';
-import {PileFields, useCashForm} from './PileFields';
+import {PileFields} from './PileFields';
+import {useCashForm} from './useCashForm';
 import {WaitingList} from './WaitingList';
 
 const PARTS = ['cash', 'waiting', 'inHand'] as const;

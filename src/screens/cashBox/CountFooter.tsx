@@ -14,7 +14,7 @@ import {CARD_PADDING, RADIUS} from '../../theme/metrics';
 import {themedStyles} from '../../theme/themedStyles';
 import type {CashCount} from '../../types/cashBox';
 import {CountFigures} from './CountFigures';
-import type {CashForm} from './PileFields';
+import type {CashForm} from './useCashForm';
 
 /** From this width the button stands beside the figures, which leaves a phone on its side room for the fields. */
 const ONE_ROW = {from: 500, figuresShare: 0.64};

@@ -22,7 +22,8 @@ import {parseWhole} from '../../domain/input';
 import {MAX_AMOUNT} from '../../domain/limits';
 import {totalsOn} from '../../domain/totals';
 import {layout} from '../../theme/layout';
-import {PileFields, useCashForm} from './PileFields';
+import {PileFields} from './PileFields';
+import {useCashForm} from './useCashForm';
 
 const WAYS = ['amount', 'piles'] as const;
 

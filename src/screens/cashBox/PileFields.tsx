@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {useForm, useWatch, type UseFormReturn} from 'react-hook-form';
+import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Figure} from '../../components/Figure';
@@ -8,19 +8,10 @@ import {DENOMINATIONS} from '../../domain/cashBox';
 import {parsePileCount, subtotalOf} from '../../domain/closing';
 import {GAP, TEXT_SIZE} from '../../theme/metrics';
 import {formatCount, formatYen} from '../../utils/numbers';
+import type {CashForm} from './useCashForm';
 
 const SMALLEST_NOTE = 1_000;
 const SUBTOTAL_WIDTH = 60;
-
-/** Cash as it was typed: one amount, or a count for each of `DENOMINATIONS`. */
-export type CashForm = UseFormReturn<{amount: string; counts: string[]}>;
-
-export function useCashForm(amount: string = ''): CashForm {
-  return useForm({
-    defaultValues: {amount, counts: DENOMINATIONS.map(() => '')},
-    mode: 'onTouched',
-  });
-}
 
 function PileField({
   form: {control, setFocus},

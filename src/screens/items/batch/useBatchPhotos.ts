@@ -1,5 +1,5 @@
 import {useCallback, useEffect, useState} from 'react';
-import {useDraftImages} from '../../../components/photos/useDraftPhotos';
+import {useDraftImages} from '../../../components/photos/useDraftImages';
 import type {DraftImages} from '../../../services/draftImages';
 
 /** How copying one photo ended: with a file name, or with the reason why not. */

@@ -5,7 +5,7 @@ import {
   useDraftPhotos,
   type DraftPhotos,
 } from '../../../components/photos/useDraftPhotos';
-import {heldBack, type Held} from '../../../components/stock/HeldBanner';
+import {heldBack, type Held} from '../../../components/stock/heldBack';
 import {useBooth} from '../../../context/BoothContext';
 import {useServices} from '../../../context/ServicesContext';
 import {useAction} from '../../../context/useAction';
