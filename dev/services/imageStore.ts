@@ -1,6 +1,7 @@
 import {openDB, type DBSchema} from 'idb';
 import {StorageFull} from '../../src/domain/errors';
 import {
+  formatOfPhoto,
   IMAGE_EDGE,
   type ImageFormat,
   type ImageStore,
@@ -51,7 +52,7 @@ export async function openImageStore(): Promise<ImageStore> {
     },
     async copy(name) {
       const file = files.get(name);
-      return file ? keep(file, name.endsWith('.png') ? 'png' : 'jpg') : null;
+      return file ? keep(file, formatOfPhoto(name)) : null;
     },
     async remove(name) {
       await database.delete('files', name);

@@ -1,9 +1,7 @@
 import type {TFunction} from 'i18next';
 import {problemOf, StorageFull, type Problem} from '../domain/errors';
-import {formatCount} from '../utils/numbers';
+import {formatCount, MEGABYTE} from '../utils/numbers';
 import {shortName} from '../utils/names';
-
-const MEGABYTE = 1024 * 1024;
 
 export function describeProblem(t: TFunction, problem: Problem): string {
   const name = 'name' in problem ? shortName(problem.name) : '';

@@ -22,3 +22,7 @@ export interface ImageStore {
   /** Where an `Image` finds the file today. Never store it. */
   uriOf(name: string): string;
 }
+
+export function formatOfPhoto(name: string): ImageFormat {
+  return name.endsWith('.png') ? 'png' : 'jpg';
+}

@@ -34,3 +34,6 @@ export interface Services {
   haptics: Haptics;
   system: System;
 }
+
+/** Where a booth's records and photos are kept. */
+export type DataServices = Pick<Services, 'store' | 'images'>;

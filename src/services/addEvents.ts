@@ -1,14 +1,14 @@
 import {imagesOf, withImages} from '../domain/eventCopy';
 import type {EventRecords} from '../types/booth';
 import {releaseImages} from './releaseImages';
-import type {Services} from './Services';
+import type {DataServices} from './Services';
 
 /**
  * Adds events that each own their image files, or nothing at all.
  * `saveImage` makes a new file for a name in the records, and resolves with null if there is no such image.
  */
 export async function addEvents(
-  services: Pick<Services, 'store' | 'images'>,
+  services: DataServices,
   events: readonly EventRecords[],
   saveImage: (name: string) => Promise<string | null>,
 ): Promise<void> {

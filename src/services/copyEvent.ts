@@ -3,11 +3,11 @@ import type {EventDraft} from '../types/records';
 import {deviceClock} from '../utils/clock';
 import {newId} from '../utils/newId';
 import {addEvents} from './addEvents';
-import type {Services} from './Services';
+import type {DataServices} from './Services';
 
 /** Saves a new event that starts with another one's items, photos and menu. */
 export async function copyEvent(
-  services: Pick<Services, 'store' | 'images'>,
+  services: DataServices,
   sourceId: string,
   draft: EventDraft,
   carry: StockCarry,

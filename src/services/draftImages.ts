@@ -2,7 +2,7 @@ import type {StoredImage} from '../types/records';
 import {createQueue} from '../utils/queue';
 import type {ImageUse} from './ImageStore';
 import {releaseImages} from './releaseImages';
-import type {Services} from './Services';
+import type {DataServices} from './Services';
 
 /** The image files that one form touches. Those that no record uses go when the form does. */
 export interface DraftImages {
@@ -17,7 +17,7 @@ type CopyImage = (name: string) => Promise<string | null>;
 
 /** `savedName` is the image that the form may replace. */
 export function createDraftImages(
-  services: Pick<Services, 'store' | 'images'>,
+  services: DataServices,
   use: ImageUse,
   savedName: string | null,
 ): DraftImages {

@@ -1,10 +1,8 @@
-import type {Services} from './Services';
-
-type ImageServices = Pick<Services, 'store' | 'images'>;
+import type {DataServices} from './Services';
 
 /** Removes those of the files that no record uses. It never fails: the next start sweeps up what is left. */
 export async function releaseImages(
-  {store, images}: ImageServices,
+  {store, images}: DataServices,
   names: readonly (string | null)[],
 ): Promise<void> {
   const candidates = names.filter(name => name !== null);
@@ -20,6 +18,6 @@ export async function releaseImages(
 }
 
 /** Clears files that a kill left without a row. Only safe at start, before any form holds a new photo. */
-export async function sweepImages(services: ImageServices): Promise<void> {
+export async function sweepImages(services: DataServices): Promise<void> {
   await releaseImages(services, await services.images.list().catch(() => []));
 }

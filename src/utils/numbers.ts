@@ -1,3 +1,5 @@
+export const MEGABYTE = 1024 * 1024;
+
 const THOUSANDS = /\B(?=(\d{3})+$)/g;
 
 /** Both languages group digits alike, and Intl is slow on Android, so this is by hand. */

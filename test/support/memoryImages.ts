@@ -1,5 +1,6 @@
 import {refuse, StorageFull} from '../../src/domain/errors';
 import {
+  formatOfPhoto,
   IMAGE_EDGE,
   type ImageFormat,
   type ImageStore,
@@ -43,9 +44,7 @@ export function createMemoryImages(): MemoryImages {
     readBytes: async name => files.get(name) ?? null,
     async copy(name) {
       const bytes = files.get(name);
-      return bytes
-        ? saveBytes(bytes, name.endsWith('.png') ? 'png' : 'jpg')
-        : null;
+      return bytes ? saveBytes(bytes, formatOfPhoto(name)) : null;
     },
     async remove(name) {
       files.delete(name);

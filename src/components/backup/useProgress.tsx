@@ -1,7 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {OnProgress} from '../../services/backup/format';
-import {yieldToUi} from '../../utils/batches';
+import {yieldToUi, type OnProgress} from '../../utils/batches';
 import {Sheet} from '../overlays/Sheet';
 import {ProgressBar} from '../ProgressBar';
 

@@ -23,15 +23,8 @@ const MANIFEST = v.object({
 });
 export type Manifest = v.InferOutput<typeof MANIFEST>;
 
-/** The share of a job that is done, from 0 to 1. */
-export type OnProgress = (fraction: number) => void;
-
 export function eventPath(index: number): string {
   return `events/${index + 1}.json`;
-}
-
-export function formatOfPhoto(name: string): ImageFormat {
-  return name.endsWith('.png') ? 'png' : 'jpg';
 }
 
 export function photoPath(index: number, format: ImageFormat): string {

@@ -1,8 +1,8 @@
 import {refuse} from '../../domain/errors';
+import {MEGABYTE} from '../../utils/numbers';
 
 export const MAX_BACKUP_MEGABYTES = 150;
 
-const MEGABYTE = 1024 * 1024;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * MEGABYTE;
 
 /** In unpacked bytes. Records are all in memory at once, and photos one at a time. */

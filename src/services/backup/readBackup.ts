@@ -3,14 +3,13 @@ import {refuse} from '../../domain/errors';
 import {imagesOf} from '../../domain/eventCopy';
 import type {EventRecords} from '../../types/booth';
 import type {Moment} from '../../types/records';
-import {yieldToUi} from '../../utils/batches';
+import {yieldToUi, type OnProgress} from '../../utils/batches';
 import type {IncomingFile} from '../files';
 import {
   checkedManifest,
   checkedRecords,
   eventPath,
   MANIFEST_PATH,
-  type OnProgress,
 } from './format';
 import {createAllowance} from './limits';
 import {unpackEntry} from './unpackEntry';

@@ -1,10 +1,11 @@
 import {imagesOf, nameOfCopy, withIds} from '../../domain/eventCopy';
+import type {OnProgress} from '../../utils/batches';
 import {sumOf} from '../../utils/collections';
 import {newId} from '../../utils/newId';
 import {addEvents} from '../addEvents';
+import {formatOfPhoto} from '../ImageStore';
 import type {RegisterStore} from '../RegisterStore';
-import type {Services} from '../Services';
-import {formatOfPhoto, type OnProgress} from './format';
+import type {DataServices} from '../Services';
 import type {Backup} from './readBackup';
 
 /** Hands each id back the first time, unless it is taken, and a new one otherwise. */
@@ -34,7 +35,7 @@ async function listSaleIds(
  * `copyMark` ends the name of an event that is already here.
  */
 export async function restoreBackup(
-  services: Pick<Services, 'store' | 'images'>,
+  services: DataServices,
   backup: Backup,
   copyMark: string,
   onProgress?: OnProgress,

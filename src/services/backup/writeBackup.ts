@@ -1,19 +1,19 @@
 import {strToU8} from 'fflate';
 import {imagesOf, withImages} from '../../domain/eventCopy';
 import {dayOf} from '../../domain/time';
+import type {OnProgress} from '../../utils/batches';
 import {deviceClock} from '../../utils/clock';
 import {fileName} from '../../utils/fileName';
 import type {OutgoingFile} from '../files';
+import {formatOfPhoto} from '../ImageStore';
 import type {Services} from '../Services';
 import {
   BACKUP_FORMAT,
   checkedManifest,
   checkedRecords,
   eventPath,
-  formatOfPhoto,
   MANIFEST_PATH,
   photoPath,
-  type OnProgress,
 } from './format';
 import {createZipWriter} from './zipWriter';
 
