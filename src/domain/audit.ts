@@ -10,7 +10,7 @@ import {cleanAdjustment, cleanItem, newItem} from './items';
 import {MAX_AMOUNT, MAX_PRICE} from './limits';
 import {checkLines, qtyOf, sameLines, totalOf} from './lines';
 import {cleanReservation} from './reservations';
-import {checkPayment} from './sales';
+import {checkPayment, completedSales} from './sales';
 import {checkStock} from './stock';
 import {addToTally, countReservation, countSale} from './tallies';
 import {hourDeltaOf, mergeHours} from './totals';
@@ -135,7 +135,7 @@ export function auditEvent(records: EventRecords): EventSnapshot {
     ...entry,
     ...cleanReservation(entry),
   }));
-  const completed = sales.filter(sale => sale.status === 'completed');
+  const completed = completedSales(sales);
 
   const sheet = indexById(
     [...records.items]

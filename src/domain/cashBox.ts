@@ -49,6 +49,15 @@ export function wentThroughBox(
   return !payment || payment.throughBox === true;
 }
 
+/** Prepayments and their refunds. */
+export function prepaymentsIn(moves: readonly CashMove[]): CashMove[] {
+  return moves.filter(move => move.reservationId !== null);
+}
+
+export function tickedPrepayments(moves: readonly CashMove[]): CashMove[] {
+  return prepaymentsIn(moves).filter(move => wentThroughBox(move, moves));
+}
+
 /** `revenue` is the event's revenue now. */
 export function balanceOf(
   float: CashFloat,
@@ -61,11 +70,7 @@ export function balanceOf(
   const givenBack = Math.abs(
     net(moves.filter(move => move.reservationId === null)),
   );
-  const prepaidInBox = net(
-    moves.filter(
-      move => move.reservationId !== null && wentThroughBox(move, moves),
-    ),
-  );
+  const prepaidInBox = net(tickedPrepayments(moves));
   return {
     taken,
     givenBack,

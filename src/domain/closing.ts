@@ -2,7 +2,12 @@ import type {CashCount, CashPile} from '../types/cashBox';
 import type {Catalog, Item} from '../types/records';
 import {DENOMINATIONS, MAX_PILE, valueOfPiles} from './cashBox';
 import {parseWhole} from './input';
+import {MAX_AMOUNT} from './limits';
 import {isSet, ledgerOf} from './stock';
+
+export function parseAmount(typed: string): number {
+  return parseWhole(typed, MAX_AMOUNT);
+}
 
 /** Most coins and notes are absent from a booth's box, so a blank is 0. */
 export function parsePileCount(typed: string): number {

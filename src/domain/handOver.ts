@@ -31,6 +31,11 @@ export function linesDue(
   );
 }
 
+/** What handing it over would take, before any extras. */
+export function amountDue(reservation: Reservation, catalog: Catalog): number {
+  return totalOf(linesDue(reservation, [], catalog));
+}
+
 export function planHandOver(
   reservation: Reservation,
   order: HandOverOrder,

@@ -79,3 +79,9 @@ export function findNamesake(
     ? null
     : (namesakes[0] ?? null);
 }
+
+export function stillWaiting(
+  reservations: readonly Reservation[],
+): Reservation[] {
+  return reservations.filter(({status}) => status === 'waiting');
+}

@@ -36,13 +36,17 @@ export function checkWaiting({status}: Reservation): void {
   }
 }
 
+export function parseNote(typed: string | null): string | null {
+  return optionalText(typed, MAX_NOTE_LENGTH);
+}
+
 export function cleanReservation(draft: ReservationDraft): ReservationDraft {
   checkLines(draft.lines);
   return {
     id: draft.id,
     eventId: draft.eventId,
     customerLabel: requiredText(draft.customerLabel),
-    note: optionalText(draft.note, MAX_NOTE_LENGTH),
+    note: parseNote(draft.note),
     prepaid: draft.prepaid,
     lines: draft.lines.map(({itemId, qty}) => ({itemId, qty})),
   };

@@ -127,3 +127,7 @@ export function planVoid(
     },
   };
 }
+
+export function completedSales(sales: readonly Sale[]): Sale[] {
+  return sales.filter(sale => sale.status === 'completed');
+}

@@ -2,6 +2,7 @@ import type {EventSnapshot} from '../types/booth';
 import type {Catalog, Moment} from '../types/records';
 import {indexById} from '../utils/collections';
 import {found} from './errors';
+import {completedSales} from './sales';
 import {copiesIn, ledgerOf} from './stock';
 
 type StockHistory = Pick<EventSnapshot, 'items' | 'sales' | 'adjustments'>;
@@ -19,7 +20,7 @@ function changesTo(
 ): Map<string, StockChange[]> {
   const changes = new Map<string, StockChange[]>(itemIds.map(id => [id, []]));
   adjustments.forEach(entry => changes.get(entry.itemId)?.push(entry));
-  for (const {at, lines} of sales.filter(sale => sale.status === 'completed')) {
+  for (const {at, lines} of completedSales(sales)) {
     for (const line of lines) {
       for (const {itemId, qty} of copiesIn(found(catalog.get(line.itemId)))) {
         changes.get(itemId)?.push({at, delta: -qty * line.qty});

@@ -6,6 +6,7 @@ import {ItemName} from '../../components/items/ItemName';
 import {Sheet} from '../../components/overlays/Sheet';
 import {Text} from '../../components/Text';
 import {imagesOf} from '../../domain/eventCopy';
+import {completedSales} from '../../domain/sales';
 import {dayOf, timeOf} from '../../domain/time';
 import {formatDay} from '../../i18n/format';
 import type {Backup} from '../../services/backup/readBackup';
@@ -31,7 +32,7 @@ function EventContents({
   const {t} = useTranslation();
   const styles = useStyles();
   const {event, items, reservations} = records;
-  const sales = records.sales.filter(sale => sale.status === 'completed');
+  const sales = completedSales(records.sales);
   const counted = (
     what: 'photos' | 'sales' | 'reservations',
     count: number,

@@ -8,6 +8,7 @@ import {Text} from '../../components/Text';
 import {useBooth} from '../../context/BoothContext';
 import {useStoreQuery} from '../../context/useStoreQuery';
 import {balanceOf} from '../../domain/cashBox';
+import {stillWaiting} from '../../domain/reservationList';
 import {sumTotals} from '../../domain/totals';
 import type {ScreenProps} from '../../types/routes';
 import {CountFooter} from './CountFooter';
@@ -31,7 +32,7 @@ export function CashBoxScreen({
   const revenue = useBooth(({hours}) => sumTotals(hours).revenue);
   const reservations = useBooth(booth => booth.reservations);
   const waiting = useMemo(
-    () => reservations?.filter(({status}) => status === 'waiting') ?? [],
+    () => stillWaiting(reservations ?? []),
     [reservations],
   );
   const box = useStoreQuery(

@@ -9,7 +9,11 @@ import {Icon} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {Text} from '../../components/Text';
 import {useToday} from '../../context/useToday';
-import {wentThroughBox, type CashBalance} from '../../domain/cashBox';
+import {
+  prepaymentsIn,
+  tickedPrepayments,
+  type CashBalance,
+} from '../../domain/cashBox';
 import {dayOf} from '../../domain/time';
 import {formatMoment} from '../../i18n/format';
 import {layout} from '../../theme/layout';
@@ -32,8 +36,8 @@ export function ExpectedCard({float, moves, balance}: Props): ReactElement {
     'prepayments' | 'correct' | 'restart' | null
   >(null);
   const close = (): void => setOpen(null);
-  const prepayments = moves.filter(move => move.reservationId !== null);
-  const ticked = prepayments.filter(move => wentThroughBox(move, prepayments));
+  const prepayments = prepaymentsIn(moves);
+  const ticked = tickedPrepayments(moves);
   return (
     <Card>
       {dayOf(float.at) < today && <Banner message={t('cashBox.oldFloat')} />}

@@ -17,9 +17,12 @@ import {useServices} from '../../context/ServicesContext';
 import {useAction} from '../../context/useAction';
 import {useToday} from '../../context/useToday';
 import {valueOfPiles} from '../../domain/cashBox';
-import {isUncounted, parsePiles, readPiles} from '../../domain/closing';
-import {parseWhole} from '../../domain/input';
-import {MAX_AMOUNT} from '../../domain/limits';
+import {
+  isUncounted,
+  parseAmount,
+  parsePiles,
+  readPiles,
+} from '../../domain/closing';
 import {totalsOn} from '../../domain/totals';
 import {layout} from '../../theme/layout';
 import {PileFields} from './PileFields';
@@ -55,7 +58,7 @@ export function FloatEditor({correcting, onClose}: Props): ReactElement {
       await store[job](
         eventId,
         way === 'amount'
-          ? parseWhole(amount, MAX_AMOUNT)
+          ? parseAmount(amount)
           : valueOfPiles(parsePiles(counts)),
       );
       onClose();
@@ -111,7 +114,7 @@ export function FloatEditor({correcting, onClose}: Props): ReactElement {
             <FormField
               control={control}
               name="amount"
-              parse={typed => parseWhole(typed, MAX_AMOUNT)}
+              parse={parseAmount}
               label={t('cashBox.amount')}
               keyboardType="number-pad"
               selectTextOnFocus

@@ -6,7 +6,7 @@ import {ListRow} from '../../components/ListRow';
 import {Pill} from '../../components/Pill';
 import {Text} from '../../components/Text';
 import {useBooth} from '../../context/BoothContext';
-import {atCurrentPrices, totalOf} from '../../domain/lines';
+import {amountDue} from '../../domain/handOver';
 import {formatLines} from '../../i18n/format';
 import type {Reservation} from '../../types/records';
 import {shortName} from '../../utils/names';
@@ -14,13 +14,14 @@ import {formatYen} from '../../utils/numbers';
 import {CardList} from './CardList';
 
 const WaitingRow = memo(function Row({
-  reservation: {id, customerLabel, lines, prepaid},
+  reservation,
 }: {
   reservation: Reservation;
 }): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const catalog = useBooth(booth => booth.catalog);
+  const {id, customerLabel, lines, prepaid} = reservation;
   return (
     <ListRow
       once
@@ -31,7 +32,7 @@ const WaitingRow = memo(function Row({
         <Pill accent="success" label={t('cashBox.paid')} />
       ) : (
         <Text bold size="large">
-          {formatYen(totalOf(atCurrentPrices(lines, catalog)))}
+          {formatYen(amountDue(reservation, catalog))}
         </Text>
       )}
     </ListRow>

@@ -9,9 +9,8 @@ import {useFormExit} from '../../../components/forms/useFormExit';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {useBooth} from '../../../context/BoothContext';
-import {optionalText, requiredText} from '../../../domain/input';
-import {MAX_NOTE_LENGTH} from '../../../domain/limits';
-import type {Standing} from '../../../domain/reservations';
+import {requiredText} from '../../../domain/input';
+import {parseNote, type Standing} from '../../../domain/reservations';
 import {OrderLines} from '../OrderLines';
 import {PickItemsButton} from '../PickItemsButton';
 import {useCancelReservation} from '../useCancelReservation';
@@ -87,7 +86,7 @@ export function ReservationForm({
           name="note"
           label={t('reservations.editor.note')}
           placeholder={t('reservations.editor.noteHint')}
-          parse={typed => optionalText(typed, MAX_NOTE_LENGTH)}
+          parse={parseNote}
         />
       </Card>
       {reservation && (

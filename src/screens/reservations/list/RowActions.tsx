@@ -6,8 +6,7 @@ import {IconButton} from '../../../components/IconButton';
 import {Pill} from '../../../components/Pill';
 import {Text} from '../../../components/Text';
 import {useBooth} from '../../../context/BoothContext';
-import {linesDue} from '../../../domain/handOver';
-import {totalOf} from '../../../domain/lines';
+import {amountDue} from '../../../domain/handOver';
 import {formatPrice} from '../../../i18n/format';
 import {layout} from '../../../theme/layout';
 import {CARD_PADDING, GUTTER, TOUCH_LARGE} from '../../../theme/metrics';
@@ -26,9 +25,7 @@ export function RowActions({
   onMore,
 }: RowProps): ReactElement {
   const {t} = useTranslation();
-  const due = useBooth(({catalog}) =>
-    totalOf(linesDue(reservation, [], catalog)),
-  );
+  const due = useBooth(({catalog}) => amountDue(reservation, catalog));
   const label = reservation.customerLabel;
   return (
     <View style={[layout.spread, styles.foot]}>

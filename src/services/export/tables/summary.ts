@@ -1,4 +1,5 @@
 import type {TFunction} from 'i18next';
+import {stillWaiting} from '../../../domain/reservationList';
 import {sumTotals} from '../../../domain/totals';
 import type {EventSnapshot} from '../../../types/booth';
 import type {Moment} from '../../../types/records';
@@ -19,7 +20,7 @@ export function summaryTable(
 ): Table {
   const words = t('exporting.columns', {returnObjects: true});
   const {revenue, saleCount, units} = sumTotals(hours);
-  const waiting = reservations.filter(({status}) => status === 'waiting');
+  const waiting = stillWaiting(reservations);
   const facts: [label: string, cell: SheetCell][] = [
     [words.event, textCell(event.name)],
     [words.date, dayCell(event.date)],
