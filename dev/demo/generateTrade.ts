@@ -1,4 +1,4 @@
-import {totalOf} from '../../src/domain/lines';
+import {bareLines, totalOf} from '../../src/domain/lines';
 import type {EventRecords} from '../../src/types/booth';
 import type {
   Moment,
@@ -75,7 +75,7 @@ function reserve(
     eventId,
     customerLabel: round === 1 ? nickname : `${nickname} ${round}`,
     note: NOTES[index % PROGRESS_CYCLE.length]?.[plan.locale] ?? null,
-    lines: lines.map(({itemId, qty}) => ({itemId, qty})),
+    lines: bareLines(lines),
     createdAt: shifted(plan.opensAt, (index / plan.reservations / 3 - 3) * DAY),
     handedOverAt: progress.status === 'handed_over' ? visitTime(counter) : null,
   };

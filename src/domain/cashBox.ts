@@ -1,4 +1,4 @@
-import type {CashFloat, CashMove, CashPile} from '../types/cashBox';
+import type {CashBox, CashFloat, CashMove, CashPile} from '../types/cashBox';
 import {sumOf} from '../utils/collections';
 import {refuse} from './errors';
 import {checkWhole} from './input';
@@ -7,6 +7,8 @@ export const DENOMINATIONS: readonly number[] = [
   10_000, 5_000, 2_000, 1_000, 500, 100, 50, 10, 5, 1,
 ];
 export const MAX_PILE = 9_999;
+
+export const EMPTY_CASH_BOX: CashBox = {float: null, moves: [], counts: []};
 
 export interface CashBalance {
   taken: number;

@@ -1,7 +1,7 @@
 import type {CashCount, CashPile} from '../types/cashBox';
 import type {Catalog, Item} from '../types/records';
 import {DENOMINATIONS, MAX_PILE, valueOfPiles} from './cashBox';
-import {parseWhole} from './input';
+import {parseWhole, parseWholeOrBlank} from './input';
 import {MAX_AMOUNT} from './limits';
 import {isSet, ledgerOf} from './stock';
 
@@ -11,7 +11,7 @@ export function parseAmount(typed: string): number {
 
 /** Most coins and notes are absent from a booth's box, so a blank is 0. */
 export function parsePileCount(typed: string): number {
-  return typed.trim() === '' ? 0 : parseWhole(typed, MAX_PILE);
+  return parseWholeOrBlank(typed, MAX_PILE);
 }
 
 /** `typed` follows `DENOMINATIONS`. Empty piles are left out. */

@@ -2,6 +2,7 @@ import type {Booth, EventRecords} from '../types/booth';
 import type {EventDraft, Item, ItemRecord} from '../types/records';
 import {indexById} from '../utils/collections';
 import {charactersOf} from '../utils/names';
+import {EMPTY_CASH_BOX} from './cashBox';
 import {cleanItem} from './items';
 import {MAX_NAME_LENGTH} from './limits';
 import {copiesIn, isSet, ledgerOf} from './stock';
@@ -142,7 +143,7 @@ export function copyOfBooth(
     adjustments: [],
     reservations: [],
     sales: [],
-    cashBox: {float: null, moves: [], counts: []},
+    cashBox: EMPTY_CASH_BOX,
   };
   return withIds(records, draft.id, newId);
 }

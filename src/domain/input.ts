@@ -39,6 +39,10 @@ export function parseWhole(typed: string, max: number): number {
   return checkWhole(Number(number.replace(/,/g, '')), max);
 }
 
+export function parseWholeOrBlank(typed: string, max: number): number {
+  return typed.trim() === '' ? 0 : parseWhole(typed, max);
+}
+
 /** Trimmed, or null when blank. Length is in code points, so 𠮷 counts once. */
 export function optionalText(
   typed: string | null,

@@ -1,5 +1,11 @@
 import type {Item, ItemDraft, Line} from '../types/records';
-import {optionalText, parseWhole, requiredText, searchKey} from './input';
+import {
+  optionalText,
+  parseWhole,
+  parseWholeOrBlank,
+  requiredText,
+  searchKey,
+} from './input';
 import {MAX_PRICE, MAX_STOCK} from './limits';
 import {checkQty, qtyOf, withLine} from './lines';
 
@@ -30,7 +36,7 @@ export function parsePrice(typed: string): number {
 
 /** May be left blank, for a print run that has not arrived yet. */
 export function parseStartingStock(typed: string): number {
-  return typed.trim() === '' ? 0 : parseWhole(typed, MAX_STOCK);
+  return parseWholeOrBlank(typed, MAX_STOCK);
 }
 
 export function ownersOf(items: readonly Item[]): string[] {

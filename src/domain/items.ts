@@ -2,7 +2,7 @@ import type {Catalog, Item, ItemDraft, StockAdjustment} from '../types/records';
 import {found, refuse} from './errors';
 import {checkWhole, optionalText, requiredText} from './input';
 import {MAX_PRICE, MAX_STOCK} from './limits';
-import {checkLines, sameLines} from './lines';
+import {bareLines, checkLines, sameLines} from './lines';
 import {checkStock, isSet, ledgerOf} from './stock';
 import {EMPTY_TALLY} from './tallies';
 
@@ -31,7 +31,7 @@ export function cleanItem(
     category: draft.category,
     adultOnly: draft.adultOnly,
     owner: optionalText(draft.owner),
-    parts: draft.parts.map(({itemId, qty}) => ({itemId, qty})),
+    parts: bareLines(draft.parts),
   };
 }
 

@@ -42,6 +42,11 @@ export function sameLines(a: readonly Line[], b: readonly Line[]): boolean {
   return covers(a, b) && covers(b, a);
 }
 
+/** Drops any price or name that the lines carry. */
+export function bareLines(lines: readonly Line[]): Line[] {
+  return lines.map(({itemId, qty}) => ({itemId, qty}));
+}
+
 export function atCurrentPrices(
   lines: readonly Line[],
   catalog: Catalog,

@@ -2,7 +2,7 @@ import type {Catalog, Line, Reservation} from '../types/records';
 import {checkPayable, withQty} from './cart';
 import {found} from './errors';
 import {linesDue} from './handOver';
-import {atCurrentPrices, checkQty, qtyOf, totalOf} from './lines';
+import {atCurrentPrices, bareLines, checkQty, qtyOf, totalOf} from './lines';
 
 export interface Step {
   itemId: string;
@@ -15,12 +15,13 @@ export function stepLines(
   step: Step,
   stock: Catalog,
 ): Line[] {
-  return withQty(
+  const priced = withQty(
     atCurrentPrices(lines, stock),
     found(stock.get(step.itemId)),
     qtyOf(lines, step.itemId) + step.delta,
     stock,
-  ).map(({itemId, qty}) => ({itemId, qty}));
+  );
+  return bareLines(priced);
 }
 
 /** Extras come out of what anyone may buy, and have to fit into one sale with whatever else is due. */

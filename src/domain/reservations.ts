@@ -10,7 +10,14 @@ import {checkPayable} from './cart';
 import {refuse} from './errors';
 import {optionalText, requiredText} from './input';
 import {MAX_NOTE_LENGTH} from './limits';
-import {atCurrentPrices, checkLines, qtyOf, sameLines, totalOf} from './lines';
+import {
+  atCurrentPrices,
+  bareLines,
+  checkLines,
+  qtyOf,
+  sameLines,
+  totalOf,
+} from './lines';
 import type {Movement} from './posting';
 import {buildSale, checkAsShown, checkVisible, type Stamp} from './sales';
 
@@ -48,7 +55,7 @@ export function cleanReservation(draft: ReservationDraft): ReservationDraft {
     customerLabel: requiredText(draft.customerLabel),
     note: parseNote(draft.note),
     prepaid: draft.prepaid,
-    lines: draft.lines.map(({itemId, qty}) => ({itemId, qty})),
+    lines: bareLines(draft.lines),
   };
 }
 

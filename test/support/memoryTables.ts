@@ -1,3 +1,4 @@
+import {EMPTY_CASH_BOX} from '../../src/domain/cashBox';
 import {found} from '../../src/domain/errors';
 import {mergeHours, sumTotals} from '../../src/domain/totals';
 import type {
@@ -179,8 +180,7 @@ function reservationTables({reservations}: Records): ReservationTables {
 }
 
 function cashTables({cashByEvent}: Records): CashTables {
-  const boxOf = (eventId: string) =>
-    cashByEvent.get(eventId) ?? {float: null, moves: [], counts: []};
+  const boxOf = (eventId: string) => cashByEvent.get(eventId) ?? EMPTY_CASH_BOX;
   async function update(eventId: string, change: Partial<CashBox>) {
     cashByEvent.set(eventId, {...boxOf(eventId), ...change});
   }
