@@ -4,6 +4,15 @@ import type {Catalog, Day, Line, Moment} from '../types/records';
 import {shortName} from '../utils/names';
 import {formatYen} from '../utils/numbers';
 
+export function monthsOf(t: TFunction): string[] {
+  return t('common.date.months').split(' ');
+}
+
+/** From Sunday. */
+export function weekdaysOf(t: TFunction): string[] {
+  return t('common.date.weekdays').split(' ');
+}
+
 export function formatDay(
   t: TFunction,
   day: Day,
@@ -12,9 +21,9 @@ export function formatDay(
   const date = midnightOf(day);
   return t(`common.date.${length}`, {
     year: date.getUTCFullYear(),
-    monthName: t('common.date.months').split(' ')[date.getUTCMonth()],
+    monthName: monthsOf(t)[date.getUTCMonth()],
     day: date.getUTCDate(),
-    weekday: t('common.date.weekdays').split(' ')[date.getUTCDay()],
+    weekday: weekdaysOf(t)[date.getUTCDay()],
   });
 }
 

@@ -4,7 +4,7 @@ import {useBooth} from '../../context/BoothContext';
 import {found} from '../../domain/errors';
 import {isSet, ledgerOf} from '../../domain/stock';
 import {shortName} from '../../utils/names';
-import {Icon} from '../Icon';
+import {Chevron} from '../Chevron';
 import {ItemLine} from '../items/ItemLine';
 import {Sheet} from '../overlays/Sheet';
 import {Text} from '../Text';
@@ -40,7 +40,7 @@ export function StockSheet({
             aria-label={`${part.name}, ${left}`}
             onPress={() => setPartId(part.id)}>
             <ItemLine name={part.name} image={part.image} detail={left}>
-              <Icon name="chevron-right" tone="secondary" />
+              <Chevron />
             </ItemLine>
           </Touchable>
         );

@@ -5,7 +5,7 @@ import {View} from 'react-native';
 import {AmountRow} from '../../components/AmountRow';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
-import {Icon} from '../../components/Icon';
+import {Chevron} from '../../components/Chevron';
 import {ListRow} from '../../components/ListRow';
 import {Text} from '../../components/Text';
 import {useToday} from '../../context/useToday';
@@ -87,7 +87,7 @@ export function ExpectedCard({float, moves, balance}: Props): ReactElement {
             all: prepayments.length,
           })}
           onPress={() => setOpen('prepayments')}>
-          <Icon name="chevron-right" tone="secondary" />
+          <Chevron />
         </ListRow>
       )}
       <View style={layout.row}>

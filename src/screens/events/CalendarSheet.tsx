@@ -6,7 +6,7 @@ import {IconButton} from '../../components/IconButton';
 import {Sheet} from '../../components/overlays/Sheet';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
-import {formatDay} from '../../i18n/format';
+import {formatDay, monthsOf, weekdaysOf} from '../../i18n/format';
 import {layout} from '../../theme/layout';
 import {GUTTER, RADIUS, TOUCH} from '../../theme/metrics';
 import {themedStyles} from '../../theme/themedStyles';
@@ -33,7 +33,7 @@ function MonthHeader({month, addMonth}: MonthProps): ReactElement {
         <Text bold size="large" style={[layout.fill, layout.centerText]}>
           {t('events.calendar.month', {
             year: month.getFullYear(),
-            monthName: t('common.date.months').split(' ')[month.getMonth()],
+            monthName: monthsOf(t)[month.getMonth()],
           })}
         </Text>
         <IconButton
@@ -43,17 +43,15 @@ function MonthHeader({month, addMonth}: MonthProps): ReactElement {
         />
       </View>
       <View aria-hidden style={styles.weekdays}>
-        {t('common.date.weekdays')
-          .split(' ')
-          .map(weekday => (
-            <Text
-              key={weekday}
-              size="small"
-              tone="secondary"
-              style={[layout.fill, layout.centerText]}>
-              {weekday}
-            </Text>
-          ))}
+        {weekdaysOf(t).map(weekday => (
+          <Text
+            key={weekday}
+            size="small"
+            tone="secondary"
+            style={[layout.fill, layout.centerText]}>
+            {weekday}
+          </Text>
+        ))}
       </View>
     </>
   );
@@ -110,8 +108,8 @@ export default function CalendarSheet({
 
   // The calendar announces each new month to screen readers by itself.
   useEffect(() => {
-    const monthNames = t('common.date.months').split(' ');
-    const dayNames = t('common.date.weekdays').split(' ');
+    const monthNames = monthsOf(t);
+    const dayNames = weekdaysOf(t);
     LocaleConfig.locales[i18n.language] = {
       monthNames,
       monthNamesShort: monthNames,

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useController, type Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/Banner';
-import {Icon} from '../../components/Icon';
+import {Chevron} from '../../components/Chevron';
 import {ListRow} from '../../components/ListRow';
 import {Segmented} from '../../components/Segmented';
 import {Text} from '../../components/Text';
@@ -59,7 +59,7 @@ export function CopyItemsCard({control, sources}: Props): ReactElement {
         }
         detail={t('events.copy.hint')}
         onPress={chooseSource}>
-        <Icon name="chevron-right" tone="secondary" />
+        <Chevron />
       </ListRow>
       {source && (
         <>

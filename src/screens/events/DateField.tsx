@@ -1,7 +1,7 @@
 import {lazy, Suspense, useState, type ReactElement} from 'react';
 import {useController, type Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {Labelled} from '../../components/forms/Labelled';
 import {Icon} from '../../components/Icon';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
@@ -25,10 +25,7 @@ export function DateField({
   const [choosing, setChoosing] = useState(false);
   const date = formatDay(t, field.value, 'full');
   return (
-    <View style={styles.field}>
-      <Text aria-hidden size="small" tone="secondary">
-        {t('events.date')}
-      </Text>
+    <Labelled label={t('events.date')}>
       <Touchable
         once
         aria-label={t('events.date') + t('common.listSeparator') + date}
@@ -51,12 +48,11 @@ export function DateField({
           />
         </Suspense>
       )}
-    </View>
+    </Labelled>
   );
 }
 
 const useStyles = themedStyles(colors => ({
-  field: {gap: 3},
   box: {
     minHeight: TOUCH + 2,
     paddingHorizontal: GUTTER,

@@ -1,8 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Labelled} from '../../components/forms/Labelled';
 import {Segmented, type ChoiceProps} from '../../components/Segmented';
-import {Text} from '../../components/Text';
 import {CATEGORIES, type Category} from '../../types/records';
 
 export function CategoryChoice(
@@ -14,13 +13,8 @@ export function CategoryChoice(
     ...CATEGORIES.map(value => ({value, label: t(`common.category.${value}`)})),
   ];
   return (
-    <View style={styles.field}>
-      <Text aria-hidden size="small" tone="secondary">
-        {props.label}
-      </Text>
+    <Labelled label={props.label}>
       <Segmented {...props} options={options} />
-    </View>
+    </Labelled>
   );
 }
-
-const styles = StyleSheet.create({field: {gap: 3}});

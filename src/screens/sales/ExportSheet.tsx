@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
-import {Icon} from '../../components/Icon';
+import {Chevron} from '../../components/Chevron';
 import {ListRow} from '../../components/ListRow';
 import {Sheet} from '../../components/overlays/Sheet';
 import {ProgressBar} from '../../components/ProgressBar';
@@ -70,7 +70,7 @@ export function ExportSheet({onClose}: {onClose(): void}): ReactElement {
             label={t(`exporting.formats.${format}.name`)}
             detail={t(`exporting.formats.${format}.holds`)}
             onPress={() => exportAs(format)}>
-            <Icon name="chevron-right" tone="secondary" />
+            <Chevron />
           </ListRow>
         ))
       ) : (

@@ -3,7 +3,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import credits from '../../assets/licences.json';
-import {Icon} from '../../components/Icon';
+import {Chevron} from '../../components/Chevron';
 import {ListRow} from '../../components/ListRow';
 import {Sheet} from '../../components/overlays/Sheet';
 import {Text} from '../../components/Text';
@@ -27,7 +27,7 @@ export default function Licences(): ReactElement {
                 label={credit.name}
                 detail={credit.licence}
                 onPress={() => setShown(credit)}>
-                <Icon name="chevron-right" tone="secondary" />
+                <Chevron />
               </ListRow>
             ))}
           </View>

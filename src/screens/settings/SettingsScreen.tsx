@@ -1,8 +1,8 @@
 import {Card} from '@rneui/themed';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Chevron} from '../../components/Chevron';
 import {SwitchRow} from '../../components/forms/SwitchRow';
-import {Icon} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {ModeSwitch} from '../../components/ModeSwitch';
 import {Screen} from '../../components/Screen';
@@ -29,7 +29,6 @@ export function SettingsScreen({
   const animation = useSetting('animation');
   const locale = useSetting('locale');
   const animationOn = useAnimationOn();
-  const chevron = <Icon name="chevron-right" tone="secondary" />;
   return (
     <Screen title={t('settings.title')} onBack={navigation.goBack}>
       <Card>
@@ -66,14 +65,14 @@ export function SettingsScreen({
           label={t('backup.title')}
           detail={t('backup.hint')}
           onPress={() => navigation.navigate('Backup')}>
-          {chevron}
+          <Chevron />
         </ListRow>
         <ListRow
           icon="information-outline"
           label={t('settings.about')}
           detail={t('settings.aboutHint')}
           onPress={() => navigation.navigate('About')}>
-          {chevron}
+          <Chevron />
         </ListRow>
       </Card>
     </Screen>

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {Card} from '@rneui/themed';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Icon} from '../../../components/Icon';
+import {Chevron} from '../../../components/Chevron';
 import {ListRow} from '../../../components/ListRow';
 import {useToday} from '../../../context/useToday';
 import {formatMoment} from '../../../i18n/format';
@@ -34,7 +34,7 @@ export function SaleLink({
         onPress={() =>
           navigation.navigate('SaleDetail', {saleId: sale.id}, {pop: true})
         }>
-        <Icon name="chevron-right" tone="secondary" />
+        <Chevron />
       </ListRow>
     </Card>
   ) : null;

@@ -3,7 +3,7 @@ import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
-import {Icon} from '../../../components/Icon';
+import {Chevron} from '../../../components/Chevron';
 import {ItemLine} from '../../../components/items/ItemLine';
 import {useListCard} from '../../../components/listCard';
 import {ListRow} from '../../../components/ListRow';
@@ -53,7 +53,7 @@ function ClaimLink({reservation, qty, sets}: Claim): ReactElement {
       <Text bold size="large">
         ×{formatCount(qty)}
       </Text>
-      <Icon name="chevron-right" tone="secondary" />
+      <Chevron />
     </ListRow>
   );
 }

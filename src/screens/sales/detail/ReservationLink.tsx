@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {Card} from '@rneui/themed';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Icon} from '../../../components/Icon';
+import {Chevron} from '../../../components/Chevron';
 import {ListRow} from '../../../components/ListRow';
 import {layout} from '../../../theme/layout';
 import type {Reservation} from '../../../types/records';
@@ -28,7 +28,7 @@ export function ReservationLink({
         onPress={() =>
           navigation.navigate('HandOver', {reservationId: id}, {pop: true})
         }>
-        <Icon name="chevron-right" tone="secondary" />
+        <Chevron />
       </ListRow>
     </Card>
   );

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Icon} from '../../../components/Icon';
+import {Chevron} from '../../../components/Chevron';
 import {Pill} from '../../../components/Pill';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
@@ -58,7 +58,7 @@ export const SaleRow = memo(function Row({
             {lines}
           </Text>
         </View>
-        <Icon name="chevron-right" size={20} tone="secondary" />
+        <Chevron size={20} />
       </View>
     </Touchable>
   );
