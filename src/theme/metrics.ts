@@ -1,3 +1,5 @@
+import {clamp} from '../utils/numbers';
+
 /** The smallest control, and the smallest on the way to a sale. */
 export const TOUCH = 48;
 export const TOUCH_LARGE = 56;
@@ -36,6 +38,11 @@ export type TextSize = keyof typeof TEXT_SIZE;
 
 export function lineHeightOf(fontSize: number): number {
   return Math.round(fontSize * (fontSize > TEXT_SIZE.title ? 1.25 : 1.4));
+}
+
+/** How much a box of fixed height grows to hold large text. It never shrinks. */
+export function boxScaleOf(fontScale: number): number {
+  return clamp(fontScale, 1, MAX_FONT_SCALE);
 }
 
 export function tabBarHeight(safeWindowHeight: number): number {

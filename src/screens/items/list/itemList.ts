@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, type FlatListProps} from 'react-native';
 import type {SafeWindow} from '../../../components/useSafeWindow';
 import {layout} from '../../../theme/layout';
-import {GAP, MAX_FONT_SCALE} from '../../../theme/metrics';
+import {boxScaleOf, GAP} from '../../../theme/metrics';
 
 const ROW = {text: 62, padding: 18};
 const NARROW = 350;
@@ -26,8 +26,7 @@ export function isNarrow({
 
 /** Rows are all one height, so a list of any length is laid out without measuring. */
 export function rowHeight(fontScale: number): number {
-  const scale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
-  return Math.ceil(ROW.text * scale) + ROW.padding;
+  return Math.ceil(ROW.text * boxScaleOf(fontScale)) + ROW.padding;
 }
 
 const styles = StyleSheet.create({underHeader: {paddingTop: 0}});

@@ -10,16 +10,10 @@ import {
   vacantRect,
 } from '../../../domain/hotspots';
 import {layout} from '../../../theme/layout';
-import {
-  GAP,
-  GUTTER,
-  MAX_FONT_SCALE,
-  READABLE_WIDTH,
-} from '../../../theme/metrics';
+import {boxScaleOf, GAP, GUTTER, READABLE_WIDTH} from '../../../theme/metrics';
 import type {Hotspot, Item, StoredImage} from '../../../types/records';
 import {indexById} from '../../../utils/collections';
 import {newId} from '../../../utils/newId';
-import {clamp} from '../../../utils/numbers';
 import {Canvas} from './Canvas';
 import {SpotTools} from './SpotTools';
 import {UnplacedList} from './UnplacedList';
@@ -54,7 +48,7 @@ export function MenuEditor({
   const selected = hotspots.find(({id}) => id === selectedId) ?? null;
   const unplaced = unplacedItems(items, hotspots);
   const upright = height >= width;
-  const minHeight = PANEL.height * clamp(fontScale, 1, MAX_FONT_SCALE);
+  const minHeight = PANEL.height * boxScaleOf(fontScale);
 
   const put = (hotspot: Hotspot): void =>
     onChange([...indexById([...hotspots, hotspot]).values()]);
