@@ -46,10 +46,11 @@ function visitTime({plan, random}: Counter): Moment {
 function sell(
   {eventId, random}: Counter,
   terms: Pick<Sale, 'lines' | 'at' | 'status' | 'reservationId'>,
+  prepaid: boolean = false,
 ): Sale {
   const total = totalOf(terms.lines);
   const step = random.pick(PAYMENT_STEPS);
-  const received = Math.ceil(total / step) * step;
+  const received = prepaid ? total : Math.ceil(total / step) * step;
   return {
     id: random.id(),
     eventId,
@@ -101,12 +102,11 @@ export function generateTrade(
     reservations.push(reservation);
     if (at) {
       sales.push(
-        sell(counter, {
-          lines,
-          at,
-          status: 'completed',
-          reservationId: reservation.id,
-        }),
+        sell(
+          counter,
+          {lines, at, status: 'completed', reservationId: reservation.id},
+          progress.prepaid,
+        ),
       );
     }
   }

@@ -67,6 +67,15 @@ describe('a sized booth', () => {
     ).toBeGreaterThan(2_000);
   });
 
+  test('gives no change for a prepayment', () => {
+    const {sales, reservations} = generateBooth({now});
+    const byId = indexById(reservations);
+    const changes = sales
+      .filter(sale => byId.get(sale.reservationId)?.prepaid)
+      .map(sale => sale.change);
+    expect(new Set(changes)).toEqual(new Set([0]));
+  });
+
   test('repeats for one seed and shares no id with another', () => {
     const [first, again, other] = [1, 1, 2].map(seed =>
       generateBooth({seed, now}),
