@@ -1,9 +1,10 @@
-// npm run soak -- --seed 1 --kills 1000 --operations 1000000
+// npm run soak -- --seed 1 --kills 1000 --operations 1000000 --monkey 10000
 import {parseArgs} from 'node:util';
 import {mapValues, sumOf} from '../../src/utils/collections';
 import {formatCount} from '../../src/utils/numbers';
 import {simulate} from '../support/simulation/simulate';
 import {killWhileSelling} from './kills';
+import {soakWithMonkey} from './monkey';
 
 interface Soak {
   /** Unless the option of the same name gives another. 0 leaves the soak out. */
@@ -46,6 +47,7 @@ const SOAKS: Record<string, Soak> = {
       };
     },
   },
+  monkey: {size: 10_000, run: soakWithMonkey},
 };
 
 function readOptions(defaults: Record<string, number>): Record<string, number> {

@@ -1,0 +1,41 @@
+import {WINTER_FAIR} from '../../../../dev/demo/words';
+import type {Guide} from '../guide';
+import {zipFile} from '../props';
+
+export async function events(guide: Guide) {
+  const {page, press, open, back, dismiss, stop} = guide;
+  const name = WINTER_FAIR.name[guide.locale];
+  await page.goto('/?demo');
+  await stop('list', 'events.today');
+  await press('events.actions', {name});
+  await stop('actions', 'backup.one');
+  await press('common.delete');
+  await stop('delete', 'common.cancel');
+  await dismiss();
+  await press('events.actions', {name});
+  await press('common.duplicate');
+  await stop('duplicate', 'events.copy.left');
+  await open('events.date');
+  await stop('calendar', page.getByLabel(guide.t('events.calendar.next')));
+  await dismiss();
+  await guide.fill('events.name', 'Spring Fair');
+  await back();
+  await stop('discard', 'common.discard.title');
+  await press('common.discard.confirm');
+  await press('events.new');
+  await open('events.copy.choose');
+  await stop('copy-source', page.getByRole('dialog'));
+  await dismiss();
+  await back();
+  await press('settings.title');
+  await stop('settings', 'settings.defaultMode');
+  await open('settings.about');
+  await stop('about', 'settings.noData');
+  await guide.scrollToEnd();
+  await stop('licences', 'settings.libraries');
+  await back();
+  await open('backup.title');
+  await stop('backup', 'backup.saveText');
+  await guide.pickFiles('backup.choose', zipFile(Buffer.from('item,qty')));
+  await stop('backup-refused', 'problems.backupForeign');
+}

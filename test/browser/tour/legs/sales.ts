@@ -1,0 +1,40 @@
+import {historyRows} from '../../support/sales';
+import type {Guide} from '../guide';
+
+export async function sales(guide: Guide) {
+  const {page, tap, press, choose, back, dismiss, fill, stop} = guide;
+  await guide.openDemo();
+  await guide.tab('Sales');
+  await stop('totals', 'sales.byHour');
+  await press('exporting.title');
+  await stop('export', 'exporting.formats.csv.holds');
+  await dismiss();
+  await press('sales.cashBox');
+  await press('cashBox.enterFloat');
+  await stop('float', 'cashBox.startFloat.hint');
+  await choose('cashBox.ways.piles');
+  await fill('cashBox.coins', '20', {value: 500});
+  await stop('float-piles', 'common.total');
+  await press('common.save');
+  await stop('cash-box', 'cashBox.expected');
+  await fill('cashBox.coins', '19', {value: 500});
+  await press('cashBox.saveCount');
+  await page.getByTestId('past-count').waitFor();
+  await guide.scrollToEnd();
+  await stop('counted', 'cashBox.pastCounts');
+  await choose('cashBox.parts.waiting', {count: 5});
+  await stop('waiting', 'cashBox.paid');
+  await choose('cashBox.parts.inHand');
+  await stop('in-hand', 'cashBox.inHandHint');
+  await back();
+  await guide.scrollToEnd();
+  await stop('by-item', 'common.soldOut');
+  await choose('sales.history.title');
+  await stop('history', historyRows(page));
+  await tap(historyRows(page).first());
+  await stop('detail', 'reservations.sale.void');
+  await press('reservations.sale.void');
+  await stop('void', 'reservations.sale.keep');
+  await press('reservations.sale.confirm');
+  await stop('voided', 'reservations.sale.voidedHint');
+}
