@@ -6,11 +6,10 @@ import {
   expectTakings,
   openReservation,
   pick,
-  press,
   reserve,
   row,
-  tap,
 } from './support/reservations';
+import {press, tap} from './support/taps';
 import {expect, test} from './support/test';
 import {doubleTap, pointIn} from './support/touch';
 

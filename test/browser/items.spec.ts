@@ -10,7 +10,7 @@ import {
   SUNSET,
   WHALE,
 } from './support/items';
-import {press, tap} from './support/reservations';
+import {press, tap} from './support/taps';
 import {expect, test} from './support/test';
 import {drag, longPress, pointIn} from './support/touch';
 

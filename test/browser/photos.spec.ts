@@ -9,7 +9,7 @@ import {
   pickPhotos,
 } from './support/items';
 import {jpegOf} from './support/menu';
-import {press, tap} from './support/reservations';
+import {press, tap} from './support/taps';
 import {expect, test} from './support/test';
 
 const NO_IMAGE = Buffer.from('plain text');

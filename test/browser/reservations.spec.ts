@@ -5,11 +5,10 @@ import {
   expectOnSale,
   expectTakings,
   openReservation,
-  press,
   reserve,
   row,
-  tap,
 } from './support/reservations';
+import {press, tap} from './support/taps';
 import {expect, test} from './support/test';
 import {doubleTap, pointIn} from './support/touch';
 

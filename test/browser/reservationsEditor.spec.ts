@@ -7,11 +7,10 @@ import {
   fillReservation,
   paidSwitch,
   pick,
-  press,
   reserve,
   row,
-  tap,
 } from './support/reservations';
+import {press, tap} from './support/taps';
 import {expect, test} from './support/test';
 
 test.beforeEach(({page}) => setUpBooth(page, [BOOK, CARD]));

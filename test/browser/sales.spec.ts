@@ -17,6 +17,7 @@ import {
   showOnSales,
   voidSale,
 } from './support/sales';
+import {press} from './support/taps';
 import {expect, test} from './support/test';
 
 const BOOK = {name: 'Book', price: 500, stock: 3};
@@ -108,7 +109,6 @@ test('the history pages back to the first sale, and keeps its place after a void
   await page.goto('/?demo&items=5&sales=130&reservations=0&seed=1');
   await openTab(page, 'Sales');
   const [first] = readCsv((await exportAs(page, 'CSV')).bytes);
-  await page.getByTestId('sales-total').tap();
   await showOnSales(page, 'History');
   const time = String(first!['date-time']).slice(11, 16).replace(/^0/, '');
   const oldest = historyRows(page).last();
@@ -151,14 +151,11 @@ test('a part of a set shows how many sold alone and how many in sets', async ({
 }) => {
   await setUpBooth(page, [BOOK, PAPER]);
   await openTab(page, 'Items');
-  await button(page, 'More').tap();
-  await button(page, /^New set/).tap();
-  await field(page, 'Name').tap();
+  await press(page, 'More', /^New set/);
   await field(page, 'Name').fill('Bundle');
   await field(page, 'Price').fill('400');
   await pick(page, 'Choose items', ['Book', 'Paper']);
-  await field(page, 'Name').tap();
-  await button(page, 'Save').tap();
+  await press(page, 'Save');
   await openTab(page, 'Register');
   await sell(page, 'Book', 'Bundle', 'Bundle');
   await openTab(page, 'Sales');

@@ -10,7 +10,8 @@ import {
   SUNSET,
   WHALE,
 } from './support/items';
-import {BOOK, CARD, pick, press, tap} from './support/reservations';
+import {BOOK, CARD, pick} from './support/reservations';
+import {press, tap} from './support/taps';
 import {expect, test} from './support/test';
 import {longPress} from './support/touch';
 

@@ -1,6 +1,7 @@
 import {field, openTab, setUpBooth, tile} from './support/booth';
 import {choose, expectFigures, expectRow, itemRow} from './support/items';
-import {BOOK, expectOnSale, press, reserve, tap} from './support/reservations';
+import {BOOK, expectOnSale, reserve} from './support/reservations';
+import {press, tap} from './support/taps';
 import {expect, test} from './support/test';
 import {longPress} from './support/touch';
 

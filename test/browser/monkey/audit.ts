@@ -3,8 +3,8 @@ import {parse} from 'csv-parse/sync';
 import {sumOf} from '../../../src/utils/collections';
 import {formatYen} from '../../../src/utils/numbers';
 import {button, openTab} from '../support/booth';
-import {press, tap} from '../support/reservations';
 import {exportAs, historyRows, showOnSales} from '../support/sales';
+import {press, tap} from '../support/taps';
 import {controlsInReach, isNamed} from './reach';
 
 const MOST_STEPS_HOME = 30;

@@ -1,6 +1,6 @@
 import type {Locator, Page} from '@playwright/test';
 import {field, openTab} from './booth';
-import {press, tap} from './reservations';
+import {press, tap} from './taps';
 import {expect} from './test';
 
 export const CAFE = 'Starfall Café 1';

@@ -1,34 +1,12 @@
-import type {Locator, Page} from '@playwright/test';
+import type {Page} from '@playwright/test';
 import {button, field, openTab} from './booth';
+import {press, tap} from './taps';
 import {expect} from './test';
-import {pointIn, type Point} from './touch';
+
+export {press, tap};
 
 export const BOOK = {name: 'Book', price: 500, stock: 5};
 export const CARD = {name: 'Card', price: 200, stock: 2};
-
-const DOUBLE_TAP = {milliseconds: 520, radius: 40};
-const lastTaps = new WeakMap<Page, Point>();
-
-/** These screens put one button where the last one was, and a script would get there fast enough to be a double tap. */
-export async function tap(target: Locator) {
-  const page = target.page();
-  const point = await pointIn(target);
-  const last = lastTaps.get(page) ?? point;
-  if (Math.hypot(point.x - last.x, point.y - last.y) < DOUBLE_TAP.radius) {
-    await page.waitForTimeout(DOUBLE_TAP.milliseconds);
-  }
-  await target.tap();
-  lastTaps.set(page, point);
-}
-
-export async function press(
-  scope: Page | Locator,
-  ...names: (string | RegExp)[]
-) {
-  for (const name of names) {
-    await tap(button(scope, name));
-  }
-}
 
 export function row(page: Page, label: string) {
   return page

@@ -1,6 +1,7 @@
 import {readFile} from 'node:fs/promises';
 import type {Locator, Page} from '@playwright/test';
 import {button} from './booth';
+import {press, tap} from './taps';
 import {expect} from './test';
 
 type Format = 'CSV' | 'Excel';
@@ -15,26 +16,20 @@ export function historyRows(page: Page): Locator {
 }
 
 export async function showOnSales(page: Page, view: 'By item' | 'History') {
-  await page.getByRole('radio', {name: view}).tap();
+  await tap(page.getByRole('radio', {name: view}));
 }
 
 /** From the history, and back to it. */
 export async function voidSale(page: Page, row: Locator) {
-  await row.tap();
-  await page.getByRole('heading', {name: 'Sale', exact: true}).tap();
-  await button(page, 'Void this sale').tap();
-  await button(page, 'Void').tap();
+  await tap(row);
+  await press(page, 'Void this sale', 'Void');
   await expect(page.getByText('This sale was voided.')).toBeVisible();
   await button(page, 'Back').tap();
 }
 
 /** From the Sales tab. */
 export async function startExport(page: Page, format: Format) {
-  await page.getByTestId('sales-total').tap();
-  await button(page, /^(Export|書き出す)$/).tap();
-  // A tap elsewhere, or the next could count as the second half of a double tap.
-  await page.getByRole('dialog').getByRole('heading').tap();
-  await button(page, new RegExp(`^${format}`)).tap();
+  await press(page, /^(Export|書き出す)$/, new RegExp(`^${format}`));
 }
 
 export async function exportAs(page: Page, format: Format) {
