@@ -1,3 +1,4 @@
+import {EMPTY_CASH_BOX} from '../../src/domain/cashBox';
 import {dayOf} from '../../src/domain/time';
 import type {EventRecords} from '../../src/types/booth';
 import type {ItemRecord, StockAdjustment} from '../../src/types/records';
@@ -80,6 +81,6 @@ export function generateEvent(plan: BoothPlan): EventRecords {
     hotspots: [],
     adjustments,
     ...generateTrade({plan, eventId, shelf, random}),
-    cashBox: {float: null, moves: [], counts: []},
+    cashBox: EMPTY_CASH_BOX,
   };
 }

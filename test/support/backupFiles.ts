@@ -4,13 +4,11 @@ import {readBackup} from '../../src/services/backup/readBackup';
 import {restoreBackup} from '../../src/services/backup/restoreBackup';
 import {writeBackup} from '../../src/services/backup/writeBackup';
 import type {IncomingFile, Sharing} from '../../src/services/files';
-import type {Services} from '../../src/services/Services';
+import type {DataServices} from '../../src/services/Services';
 import {createSqliteStore} from '../../src/services/sqlite/createSqliteStore';
 import {setUpBusyBooth} from './busyBooth';
 import {createMemoryImages} from './memoryImages';
 import {connectToSqlite} from './nodeConnection';
-
-type Device = Pick<Services, 'store' | 'images'>;
 
 export async function emptyDevice() {
   const store = createSqliteStore(connectToSqlite());
@@ -38,7 +36,7 @@ export function incomingFile(bytes: Uint8Array): IncomingFile {
 }
 
 /** The bytes of a backup, of all events unless told which. */
-export async function backUp(device: Device, eventIds?: string[]) {
+export async function backUp(device: DataServices, eventIds?: string[]) {
   const chunks: Uint8Array[] = [];
   const sharing: Sharing = {
     createFile: async () => ({
@@ -54,7 +52,7 @@ export async function backUp(device: Device, eventIds?: string[]) {
   return new Uint8Array(Buffer.concat(chunks));
 }
 
-export async function restore(device: Device, bytes: Uint8Array) {
+export async function restore(device: DataServices, bytes: Uint8Array) {
   await restoreBackup(device, await readBackup(incomingFile(bytes)), ' (copy)');
 }
 
@@ -71,7 +69,10 @@ export function withEdited(
 }
 
 /** Everything in an event, with photos by content and ids by order of appearance, so that copies compare equal. */
-export async function contentsOf({store, images}: Device, eventId: string) {
+export async function contentsOf(
+  {store, images}: DataServices,
+  eventId: string,
+) {
   const snapshot = await store.readSnapshot(eventId);
   const photos = new Map<unknown, string>();
   for (const name of imagesOf(snapshot)) {

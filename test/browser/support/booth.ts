@@ -15,11 +15,14 @@ export function field(scope: Page | Locator, name: string): Locator {
   return scope.getByRole('textbox', {name, exact: true});
 }
 
+/** Whatever has a label that starts with this name and goes on to its details. */
+export function labelledFirst(page: Page, name: string): Locator {
+  return page.locator(`[aria-label^=${JSON.stringify(`${name},`)}]`);
+}
+
 /** An item on the register, in any mode. */
 export function tile(page: Page, name: string): Locator {
-  return page
-    .getByTestId('tile')
-    .and(page.locator(`[aria-label^=${JSON.stringify(`${name},`)}]`));
+  return page.getByTestId('tile').and(labelledFirst(page, name));
 }
 
 export async function openTab(

@@ -1,11 +1,9 @@
 import type {Locator, Page} from '@playwright/test';
-import {button} from './booth';
+import {button, labelledFirst} from './booth';
 
 /** An event's card in the list. */
 export function eventRow(page: Page, name: string): Locator {
-  return page
-    .getByRole('button')
-    .and(page.locator(`[aria-label^=${JSON.stringify(`${name},`)}]`));
+  return page.getByRole('button').and(labelledFirst(page, name));
 }
 
 export async function chooseForEvent(

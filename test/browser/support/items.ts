@@ -1,5 +1,5 @@
 import type {Locator, Page} from '@playwright/test';
-import {field, openTab} from './booth';
+import {field, labelledFirst, openTab} from './booth';
 import {press, tap} from './taps';
 import {expect} from './test';
 
@@ -14,9 +14,7 @@ export async function openDemoItems(page: Page, count = 3) {
 }
 
 export function itemRow(page: Page, name: string): Locator {
-  return page
-    .getByTestId('item-row')
-    .and(page.locator(`[aria-label^="${name},"]`));
+  return page.getByTestId('item-row').and(labelledFirst(page, name));
 }
 
 export async function expectRow(page: Page, name: string, rest: string) {
