@@ -1,24 +1,13 @@
 import type {Booth, EventRecords} from '../types/booth';
 import type {EventDraft, Item, ItemRecord} from '../types/records';
 import {indexById} from '../utils/collections';
-import {charactersOf} from '../utils/names';
 import {EMPTY_CASH_BOX} from './cashBox';
 import {cleanItem} from './items';
-import {MAX_NAME_LENGTH} from './limits';
 import {copiesIn, isSet, ledgerOf} from './stock';
 
 /** A copied item starts with what was left, or with the same stock as before. */
 export const STOCK_CARRIES = ['left', 'same'] as const;
 export type StockCarry = (typeof STOCK_CARRIES)[number];
-
-/** The name gives way if the mark would make it too long. */
-export function nameOfCopy(name: string, mark: string): string {
-  let length = [...mark].length;
-  const kept = charactersOf(name).filter(
-    character => (length += [...character].length) <= MAX_NAME_LENGTH,
-  );
-  return kept.join('') + mark;
-}
 
 /** `renew` is asked once for each record, and every reference to that record follows. */
 export function withIds(

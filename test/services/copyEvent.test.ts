@@ -1,6 +1,7 @@
 import {strFromU8} from 'fflate';
+import {nameOfCopy} from '../../src/domain/copyName';
 import {StorageFull} from '../../src/domain/errors';
-import {imagesOf, nameOfCopy} from '../../src/domain/eventCopy';
+import {imagesOf} from '../../src/domain/eventCopy';
 import {EMPTY_TALLY} from '../../src/domain/tallies';
 import {copyEvent} from '../../src/services/copyEvent';
 import {releaseImages} from '../../src/services/releaseImages';

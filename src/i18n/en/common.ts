@@ -19,6 +19,7 @@ export const common = {
   change: 'Change',
   units_one: '{{count}} item',
   units_other: '{{count}} items',
+  copyMark: ' (copy)',
   listSeparator: ', ',
   dot: ' · ',
   oneMore: 'One more {{name}}',

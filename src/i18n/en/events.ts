@@ -11,7 +11,6 @@ export const events = {
   kinds_other: '{{count}} items',
   sold: '{{units}} sold',
   actions: 'Actions for {{name}}',
-  copyMark: ' (copy)',
   name: 'Event name',
   date: 'Date',
   venue: 'Venue',

@@ -41,7 +41,6 @@ export const items = {
     editItem: 'Edit item',
     newSet: 'New set',
     editSet: 'Edit set',
-    copyName: '{{name}} (copy)',
     name: 'Name',
     price: 'Price',
     initialStock: 'Starting stock',

@@ -21,6 +21,7 @@ export const common: typeof english = {
   change: 'おつり',
   units_one: '{{count}}点',
   units_other: '{{count}}点',
+  copyMark: '（コピー）',
   listSeparator: '、',
   dot: '・',
   oneMore: '{{name}}を1点増やす',

@@ -13,7 +13,6 @@ export const events: typeof english = {
   kinds_other: '頒布物{{count}}種類',
   sold: '{{units}}点',
   actions: '{{name}}のメニュー',
-  copyMark: '（コピー）',
   name: 'イベント名',
   date: '開催日',
   venue: '会場',

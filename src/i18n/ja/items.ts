@@ -41,7 +41,6 @@ export const items: typeof english = {
     editItem: '頒布物を編集',
     newSet: 'セットを作る',
     editSet: 'セットを編集',
-    copyName: '{{name}}（コピー）',
     name: '名前',
     price: '価格',
     initialStock: '搬入数',

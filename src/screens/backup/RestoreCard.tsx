@@ -42,7 +42,7 @@ export function RestoreCard({idsHere, onRestored}: Props): ReactElement {
     await progress.track('restoring', async onProgress => {
       const {restoreBackup} =
         await import('../../services/backup/restoreBackup');
-      await restoreBackup(services, backup, t('events.copyMark'), onProgress);
+      await restoreBackup(services, backup, t('common.copyMark'), onProgress);
     });
     toast.show(t('backup.restored', {count: backup.events.length}));
     onRestored();

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Screen} from '../../components/Screen';
 import {useEvents} from '../../context/useEvents';
 import {useToday} from '../../context/useToday';
-import {nameOfCopy} from '../../domain/eventCopy';
+import {nameOfCopy} from '../../domain/copyName';
 import type {ScreenProps} from '../../types/routes';
 import {EventForm} from './EventForm';
 
@@ -30,7 +30,7 @@ export function EventEditorScreen({
       events={events}
       initial={{
         name: original
-          ? nameOfCopy(original.name, t('events.copyMark'))
+          ? nameOfCopy(original.name, t('common.copyMark'))
           : (edited?.name ?? ''),
         date: edited?.date ?? today,
         venue: model?.venue ?? '',

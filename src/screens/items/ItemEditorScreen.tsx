@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useBoothStore} from '../../context/BoothContext';
+import {nameOfCopy} from '../../domain/copyName';
 import {BLANK_ITEM, typedItemOf} from '../../domain/itemForm';
 import {isSet} from '../../domain/stock';
 import type {ScreenProps} from '../../types/routes';
@@ -27,7 +28,7 @@ export function ItemEditorScreen({
       asSet: isSet(source),
       values: {
         ...typedItemOf(source),
-        name: isNew ? t('items.editor.copyName', {name}) : name,
+        name: isNew ? nameOfCopy(name, t('common.copyMark')) : name,
       },
     };
   });

@@ -30,7 +30,7 @@ export function SaleDetailScreen({
     sale.reservationId === (reservation?.id ?? null);
   return (
     <Screen
-      title={t('reservations.sale.title')}
+      title={t('sales.detail.title')}
       onBack={navigation.goBack}
       footer={
         voidable && (
@@ -38,7 +38,7 @@ export function SaleDetailScreen({
             once
             large
             kind="danger"
-            title={t('reservations.sale.void')}
+            title={t('sales.detail.void')}
             onPress={() => voidSale(sale, reservation)}
           />
         )
@@ -48,7 +48,7 @@ export function SaleDetailScreen({
         <Banner
           accent="danger"
           icon="cancel"
-          message={t('reservations.sale.voidedHint')}
+          message={t('sales.detail.voidedHint')}
         />
       )}
       {sale && (
@@ -61,7 +61,7 @@ export function SaleDetailScreen({
             size="tiny"
             tone="secondary"
             style={layout.centerText}>
-            {t('reservations.sale.id', {id: sale.id})}
+            {t('sales.detail.id', {id: sale.id})}
           </Text>
         </>
       )}

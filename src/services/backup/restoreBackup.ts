@@ -1,4 +1,5 @@
-import {imagesOf, nameOfCopy, withIds} from '../../domain/eventCopy';
+import {nameOfCopy} from '../../domain/copyName';
+import {imagesOf, withIds} from '../../domain/eventCopy';
 import type {OnProgress} from '../../utils/batches';
 import {sumOf} from '../../utils/collections';
 import {newId} from '../../utils/newId';

@@ -21,7 +21,7 @@ export function ReservationLink({
       <ListRow
         once
         icon="bookmark-check-outline"
-        label={t('reservations.sale.reservation', {
+        label={t('sales.detail.reservation', {
           label: shortName(customerLabel),
         })}
         detail={t(`reservations.status.${status}`) + paid}

@@ -29,7 +29,7 @@ export function SaleLinesCard({
         </Text>
         <Pill
           accent={status === 'voided' ? 'danger' : 'success'}
-          label={t(`reservations.sale.${status}`)}
+          label={t(`sales.detail.${status}`)}
         />
       </View>
       <View role="list" style={layout.stack}>

@@ -18,7 +18,7 @@ export function useVoidSale(): VoidSale {
     if (cause) {
       await store.voidSale(sale.id, cause);
       toast.show(
-        t(`reservations.sale.${cause === 'refunded' ? 'done' : 'stillPaid'}`),
+        t(`sales.detail.${cause === 'refunded' ? 'done' : 'stillPaid'}`),
       );
     }
   });

@@ -13,15 +13,15 @@ function refundOutcome(
   reservation: Reservation | null,
 ): string {
   if (!reservation) {
-    return t('reservations.sale.restock');
+    return t('sales.detail.restock');
   }
   const fate = reservation.status === 'waiting' ? 'staysWaiting' : 'waitsAgain';
   return [
-    t(`reservations.sale.${fate}`, {
+    t(`sales.detail.${fate}`, {
       label: shortName(reservation.customerLabel),
     }),
     !sameLines(sale.lines, reservation.lines) &&
-      t('reservations.sale.extrasRestock'),
+      t('sales.detail.extrasRestock'),
   ]
     .filter(Boolean)
     .join('\n');
@@ -35,35 +35,35 @@ export function voidQuestion(
   const amount = formatYen(sale.total);
   const outcome = refundOutcome(t, sale, reservation);
   if (!reservation || !needsVoidCause(reservation)) {
-    const label = t('reservations.sale.confirm');
+    const label = t('sales.detail.confirm');
     return {
       title:
         sale.total > 0
-          ? t('reservations.sale.refundQuestion', {amount})
-          : t('reservations.sale.question'),
+          ? t('sales.detail.refundQuestion', {amount})
+          : t('sales.detail.question'),
       message: outcome,
       choices: [{value: 'refunded', label, destructive: true}],
-      cancelLabel: t('reservations.sale.keep'),
+      cancelLabel: t('sales.detail.keep'),
     };
   }
   return {
-    title: t('reservations.sale.question'),
-    message: t('reservations.sale.whatHappened', {
+    title: t('sales.detail.question'),
+    message: t('sales.detail.whatHappened', {
       label: shortName(reservation.customerLabel),
     }),
     choices: [
       {
         value: 'refunded',
         icon: 'cash-refund',
-        label: t('reservations.sale.refunded'),
-        detail: `${t('reservations.sale.giveBack', {amount})}\n${outcome}`,
+        label: t('sales.detail.refunded'),
+        detail: `${t('sales.detail.giveBack', {amount})}\n${outcome}`,
         destructive: true,
       },
       {
         value: 'handedOverByMistake',
         icon: 'undo',
-        label: t('reservations.sale.mistake'),
-        detail: t('reservations.sale.mistakeDetail'),
+        label: t('sales.detail.mistake'),
+        detail: t('sales.detail.mistakeDetail'),
       },
     ],
   };

@@ -76,7 +76,7 @@ export async function extremes(guide: Guide) {
   await choose('sales.history.title');
   await stop('history', historyRows(page));
   await tap(historyRows(page).first());
-  await stop('sale', 'reservations.sale.void');
+  await stop('sale', 'sales.detail.void');
   await back();
   await press('sales.cashBox');
   await guide.fill('cashBox.notes', '999', {value: '10,000'});

@@ -64,6 +64,6 @@ export async function handOver(guide: Guide) {
   await find(collected);
   await stop('already', 'reservations.counter.already');
   await open('reservations.counter.viewSale');
-  await press('reservations.sale.void');
-  await stop('void-prepaid', 'reservations.sale.mistake');
+  await press('sales.detail.void');
+  await stop('void-prepaid', 'sales.detail.mistake');
 }

@@ -32,9 +32,9 @@ export async function sales(guide: Guide) {
   await choose('sales.history.title');
   await stop('history', historyRows(page));
   await tap(historyRows(page).first());
-  await stop('detail', 'reservations.sale.void');
-  await press('reservations.sale.void');
-  await stop('void', 'reservations.sale.keep');
-  await press('reservations.sale.confirm');
-  await stop('voided', 'reservations.sale.voidedHint');
+  await stop('detail', 'sales.detail.void');
+  await press('sales.detail.void');
+  await stop('void', 'sales.detail.keep');
+  await press('sales.detail.confirm');
+  await stop('voided', 'sales.detail.voidedHint');
 }
