@@ -9,3 +9,18 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+const DATED_LIBRARY =
+  /react-native-draggable-flatlist|@gorhom[\\/]bottom-sheet/;
+const DATED_USAGE =
+  /outdated JSX transform|InteractionManager has been deprecated|Dependencies should only be used on the web/;
+
+// Only these two libraries are excused. The same warning about our own code still shows.
+const {warn} = console;
+console.warn = (message, ...details) => {
+  const known =
+    DATED_USAGE.test(message) && DATED_LIBRARY.test(String(new Error().stack));
+  if (!known) {
+    warn(message, ...details);
+  }
+};
