@@ -1,3 +1,5 @@
+const {readdirSync} = require('node:fs');
+
 const SHARED_BY_UI = ['theme', 'i18n', 'assets'];
 
 /** Top to bottom. A folder may import from its own row and from those below. */
@@ -13,7 +15,18 @@ const LAYERS = [
   ['types'],
 ].map(row => row.map(folder => `src/${folder}`));
 
+const SCREEN_AREAS = readdirSync(`${__dirname}/src/screens`);
+
+/** The register shows the menu image as one of its modes. */
+const EMBEDDED = {register: ['menu/MenuRegister.tsx']};
+
 const IMPORT_ZONES = [
+  ...SCREEN_AREAS.map(area => ({
+    target: `src/screens/${area}`,
+    from: 'src/screens',
+    except: [area, ...(EMBEDDED[area] ?? [])],
+    message: 'What two areas share belongs in components.',
+  })),
   ...LAYERS.map((row, depth) => ({
     target: row,
     from: ['App.tsx', 'index.js', ...LAYERS.slice(0, depth).flat()],

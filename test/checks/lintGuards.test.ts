@@ -15,6 +15,7 @@ const BREACHES = {
     ['src/domain/sample.ts', "import '../services/settings';"],
     ['src/services/sample.ts', "import '../context/ServicesContext';"],
     ['src/components/Sample.tsx', "import '../navigation/Startup';"],
+    ['src/screens/sales/sample.ts', "import '../cashBox/verdict';"],
     [SCREEN, "import '../../dev/delay';"],
     [SCREEN, "import '../../test/setupNative';"],
     [SCREEN, `import '../${DEVICE}';`],
