@@ -66,6 +66,7 @@ export function OpenEventProvider({
   const open = useCallback<EventOpener>(
     async eventId => {
       if (booth?.getState().event.id !== eventId) {
+        toast.withdrawUndo();
         setCurrent(await loadEvent(store, eventId));
       }
       // A full disk must not keep the operator from their figures.

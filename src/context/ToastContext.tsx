@@ -39,6 +39,7 @@ export interface Toast {
   showError(error: unknown): void;
   offerUndo(offer: UndoOffer): void;
   acceptUndo(): void;
+  withdrawUndo(): void;
 }
 
 function createToast(
@@ -46,6 +47,8 @@ function createToast(
   onFatal: (error: unknown) => void,
 ): Toast {
   const state = createStore<ToastState>(() => ({notice: null, offer: null}));
+  // One action can warn and then succeed, as when an adjustment shrinks the cart. Both have to be read.
+  let unseenWarning: Notice | null = null;
 
   function fill<Slot extends keyof ToastState>(
     slot: Slot,
@@ -63,7 +66,17 @@ function createToast(
   const toast: Toast = {
     state,
     show(message, kind = 'success') {
-      fill('notice', {message, kind}, NOTICE_MS[kind]);
+      let notice: Notice = {message, kind};
+      if (kind === 'warning') {
+        unseenWarning = notice;
+        setTimeout(() => (unseenWarning = null), 0);
+      } else if (unseenWarning) {
+        notice = {
+          message: `${unseenWarning.message}\n${message}`,
+          kind: 'warning',
+        };
+      }
+      fill('notice', notice, NOTICE_MS[notice.kind]);
       AccessibilityInfo.announceForAccessibility(message);
     },
     showError(error) {
@@ -74,7 +87,7 @@ function createToast(
       }
     },
     offerUndo(offer) {
-      state.setState({notice: null});
+      state.setState({notice: unseenWarning});
       fill('offer', offer, UNDO_MS);
       AccessibilityInfo.announceForAccessibility(
         `${offer.message} ${offer.figure ?? ''}`,
@@ -82,9 +95,10 @@ function createToast(
     },
     acceptUndo() {
       const {offer} = state.getState();
-      state.setState({offer: null});
+      toast.withdrawUndo();
       offer?.undo().catch(toast.showError);
     },
+    withdrawUndo: () => state.setState({offer: null}),
   };
   return toast;
 }

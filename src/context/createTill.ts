@@ -9,7 +9,7 @@ import {newId} from '../utils/newId';
 import type {BoothStore} from './BoothContext';
 
 export interface CartState extends Cart {
-  /** Kept until the next item is tapped, so that its change stays readable. */
+  /** Kept until the next item is tapped or other money moves, so that its change stays readable. */
   lastSale: Sale | null;
   /** What changed under the cart and has not been said yet. */
   changes: readonly CartChange[];
@@ -66,10 +66,13 @@ export function createTill(
   }
 
   follow(cart().lines);
-  booth.subscribe(({catalog}, earlier) => {
+  booth.subscribe(({catalog, hours}, earlier) => {
     // A sale's own stock change must not shrink the cart that it came from.
     if (!heldEdits && catalog !== earlier.catalog) {
       follow(cart().lines, earlier.catalog);
+    }
+    if (hours !== earlier.hours && state.getState().lastSale) {
+      state.setState({lastSale: null});
     }
   });
 
@@ -114,9 +117,6 @@ export function createTill(
     },
     async undo(sale) {
       await store.voidSale(sale.id);
-      state.setState(({lastSale}) => ({
-        lastSale: lastSale?.id === sale.id ? null : lastSale,
-      }));
       if (cart().lines.length === 0) {
         follow(sale.lines);
       }
