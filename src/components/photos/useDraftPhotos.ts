@@ -6,7 +6,7 @@ import type {StoredImage} from '../../types/records';
 import {useDraftImages} from './useDraftImages';
 
 export interface DraftPhotos extends Pick<DraftImages, 'save'> {
-  /** True while a photo is being copied. Saving the form then would leave it out. */
+  /** True while a photo is being fetched or copied. Saving the form then would leave it out. */
   busy: boolean;
   /** Why the last attempt failed, for `PhotoBanner`. Null if it didn't. */
   error: unknown;
@@ -38,20 +38,21 @@ export function useDraftPhotos(
     }
   }
 
-  function copyIn(uri: string): Promise<StoredImage> {
+  function whileBusy<T>(step: () => Promise<T>): Promise<T | null> {
     setBusy(true);
-    return images.keep(uri).finally(() => setBusy(false));
+    return attempt(step).finally(() => setBusy(false));
   }
 
   return {
     busy,
     error,
     attempt,
-    keep: uri => attempt(() => copyIn(uri)),
+    keep: uri => whileBusy(() => images.keep(uri)),
+    // The system's picker closes first, and may then take seconds to fetch the photo.
     pick: () =>
-      attempt(async () => {
+      whileBusy(async () => {
         const [uri] = await photoLibrary.pick(use, 1);
-        return uri === undefined ? null : copyIn(uri);
+        return uri === undefined ? null : images.keep(uri);
       }),
     save: images.save,
   };

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {Card} from '@rneui/themed';
 import {useState, type ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
@@ -35,6 +36,7 @@ export function EventForm({
   ...header
 }: Props): ReactElement {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const services = useServices();
   const openEvent = useOpenEvent();
   const [id] = useState(eventId ?? newId);
@@ -48,9 +50,12 @@ export function EventForm({
       await (sourceId === null
         ? services.store.saveEvent(draft)
         : copyEvent(services, sourceId, draft, carry));
-      await openEvent(id);
-      allowLeaving();
-      onOpened();
+      // Copying photos takes a while. By now the operator may be selling in another event.
+      if (navigation.isFocused()) {
+        await openEvent(id);
+        allowLeaving();
+        onOpened();
+      }
     }),
   );
 

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, type ButtonProps} from '../../../components/Button';
 import {useDialogs} from '../../../context/DialogContext';
@@ -17,12 +17,19 @@ export function AddFromPhotosButton(
   const navigation = useNavigation();
   const {photoLibrary, system} = useServices();
   const dialogs = useDialogs();
+  const [busy, setBusy] = useState(false);
+  const [uris, setUris] = useState<string[]>([]);
+  // Photos can arrive long after the picker closes. If the event has been left by then, this never runs.
+  useEffect(() => {
+    if (uris.length > 0) {
+      setUris([]);
+      navigation.navigate('AddFromPhotos', {uris});
+    }
+  }, [navigation, uris]);
   const pick = useAction(async () => {
+    setBusy(true);
     try {
-      const uris = await photoLibrary.pick('item', MAX_PHOTOS);
-      if (uris.length > 0) {
-        navigation.navigate('AddFromPhotos', {uris});
-      }
+      setUris(await photoLibrary.pick('item', MAX_PHOTOS));
     } catch (error) {
       if (problemOf(error)?.code !== 'photosDenied') {
         throw error;
@@ -35,6 +42,8 @@ export function AddFromPhotosButton(
       if (wantsSettings) {
         await system.openAppSettings();
       }
+    } finally {
+      setBusy(false);
     }
   });
   return (
@@ -43,6 +52,7 @@ export function AddFromPhotosButton(
       {...props}
       kind="soft"
       title={t('items.batch.title')}
+      busy={busy}
       onPress={pick}
     />
   );
