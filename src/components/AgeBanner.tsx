@@ -13,7 +13,12 @@ export function AgeBanner(): ReactElement {
   return (
     <View accessible role="alert" style={[layout.center, styles.banner]}>
       <Icon name="card-account-details-outline" size={20} tone="onPrimary" />
-      <Text bold tone="onPrimary" numberOfLines={1} style={layout.shrink}>
+      <Text
+        bold
+        tone="onPrimary"
+        numberOfLines={1}
+        maxFontSizeMultiplier={TIGHT_FONT_SCALE}
+        style={layout.shrink}>
         {t('common.checkAge')}
       </Text>
     </View>

@@ -1,6 +1,12 @@
 import type {ReactElement} from 'react';
 import {ActivityIndicator} from 'react-native';
-import {GUTTER, RADIUS, TOUCH, TOUCH_LARGE} from '../theme/metrics';
+import {
+  GUTTER,
+  MAX_FONT_SCALE,
+  RADIUS,
+  TOUCH,
+  TOUCH_LARGE,
+} from '../theme/metrics';
 import type {Tone} from '../theme/palette';
 import {themedStyles, usePalette} from '../theme/themedStyles';
 import type {IconName} from '../types/icons';
@@ -26,6 +32,7 @@ export interface ButtonProps extends Omit<
   /** For a screen's main action, and anything on the way to a sale. */
   large?: boolean;
   busy?: boolean;
+  maxFontScale?: number;
 }
 
 export function Button({
@@ -35,6 +42,7 @@ export function Button({
   icon,
   large = false,
   busy = false,
+  maxFontScale = MAX_FONT_SCALE,
   disabled,
   style,
   ...props
@@ -63,6 +71,7 @@ export function Button({
         bold
         size={large ? 'large' : 'body'}
         tone={tone}
+        maxFontSizeMultiplier={maxFontScale}
         style={styles.title}>
         {title}
       </Text>

@@ -8,7 +8,7 @@ import {Touchable} from '../components/Touchable';
 import {useSafeWindow} from '../components/useSafeWindow';
 import {useBooth} from '../context/BoothContext';
 import {layout} from '../theme/layout';
-import {tabBarHeight} from '../theme/metrics';
+import {tabBarHeight, TIGHT_FONT_SCALE} from '../theme/metrics';
 import {themedStyles} from '../theme/themedStyles';
 import type {IconName} from '../types/icons';
 import type {HubRoutes} from '../types/routes';
@@ -61,7 +61,12 @@ export function HubTabBar({
             onPress={() => navigation.navigate(name)}
             style={[layout.center, styles.tab]}>
             <Icon name={icon} tone={tone} />
-            <Text size="tiny" bold={selected} tone={tone} numberOfLines={1}>
+            <Text
+              size="tiny"
+              bold={selected}
+              tone={tone}
+              numberOfLines={1}
+              maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
               {label}
             </Text>
             {count > 0 && (

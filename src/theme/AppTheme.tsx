@@ -55,6 +55,7 @@ function elementsTheme(mode: Scheme): CreateThemeOptions {
           backgroundColor: 'transparent',
         },
       },
+      ListItemContent: {style: {alignItems: 'stretch'}},
       Input: {
         renderErrorMessage: false,
         maxFontSizeMultiplier: MAX_FONT_SCALE,

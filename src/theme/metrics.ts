@@ -14,6 +14,8 @@ export const READABLE_WIDTH = 680;
 /** Below this height, layouts tighten. */
 export const SHORT_WINDOW = 600;
 export const MAX_FONT_SCALE = 1.5;
+/** For a label whose space can't grow. */
+export const TIGHT_FONT_SCALE = 1.1;
 
 export const FONT = {
   regular: 'NotoSansJP-Regular',

@@ -35,7 +35,11 @@ export function Toasts(): ReactElement {
         <View style={[layout.row, styles.toast]}>
           <View style={[layout.row, styles.words]}>
             <Icon name="check-circle" tone="onToast" />
-            <Text tone="onToast" numberOfLines={2} style={layout.shrink}>
+            <Text
+              tone="onToast"
+              numberOfLines={2}
+              allowFontScaling={offer.figure === undefined}
+              style={layout.shrink}>
               {offer.message}
             </Text>
             {offer.figure !== undefined && (
@@ -53,7 +57,10 @@ export function Toasts(): ReactElement {
             onPress={toast.acceptUndo}
             style={styles.undo}>
             <Icon name="undo" size={20} tone="onToast" />
-            <Text bold tone="onToast">
+            <Text
+              bold
+              tone="onToast"
+              allowFontScaling={offer.figure === undefined}>
               {t('common.undo')}
             </Text>
           </Touchable>

@@ -5,7 +5,7 @@ import {useBooth} from '../../context/BoothContext';
 import {setHolding} from '../../domain/items';
 import {isSet, ledgerOf} from '../../domain/stock';
 import {layout} from '../../theme/layout';
-import {GAP, TEXT_SIZE} from '../../theme/metrics';
+import {GAP, TEXT_SIZE, TIGHT_FONT_SCALE} from '../../theme/metrics';
 import type {Item} from '../../types/records';
 import {formatCount, formatDelta} from '../../utils/numbers';
 import {Figure} from '../Figure';
@@ -38,7 +38,10 @@ export function StockLedger({item}: {item: Item}): ReactElement {
               role="group"
               aria-label={`${label} ${text}`}
               style={styles.figure}>
-              <Text size="small" tone="secondary" maxFontSizeMultiplier={1.1}>
+              <Text
+                size="small"
+                tone="secondary"
+                maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
                 {label}
               </Text>
               <Figure

@@ -31,7 +31,7 @@ export function RecoveryScreen({
           unreadable ? 'common.recovery.unreadable' : 'common.recovery.crashed',
         )}
         hint={
-          unreadable ? cause : `${t('common.recovery.crashedHint')}\n${cause}`
+          unreadable ? cause : `${t('common.recovery.crashedHint')}\n\n${cause}`
         }>
         <Button large title={t('common.retry')} onPress={resetErrorBoundary} />
         <Button

@@ -14,7 +14,7 @@ import {Text} from '../../components/Text';
 import {isGone, type Offer} from '../../domain/offer';
 import {formatPrice} from '../../i18n/format';
 import {layout} from '../../theme/layout';
-import {GUTTER, RADIUS, SHADOW} from '../../theme/metrics';
+import {GUTTER, RADIUS, SHADOW, TIGHT_FONT_SCALE} from '../../theme/metrics';
 import {themedStyles} from '../../theme/themedStyles';
 
 export const OFFER_ROW_HEIGHT = 72;
@@ -39,7 +39,12 @@ export function OfferRow({
       <View style={layout.fill}>
         <ItemName bold name={name} tone={tone} />
         <View style={layout.row}>
-          <Text size="small" bold={level !== 'plenty'} tone={STOCK_TONE[level]}>
+          <Text
+            size="small"
+            bold={level !== 'plenty'}
+            tone={STOCK_TONE[level]}
+            numberOfLines={1}
+            style={layout.shrink}>
             {stockLabel(t, offer)}
           </Text>
           {offer.adultOnly && (
@@ -47,7 +52,11 @@ export function OfferRow({
           )}
         </View>
       </View>
-      <Text bold size="title" tone={tone}>
+      <Text
+        bold
+        size="title"
+        tone={tone}
+        maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
         {formatPrice(t, offer.price)}
       </Text>
       <CountBadge count={qty} style={styles.badge} />

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {useCart} from '../../context/CartContext';
 import {layout} from '../../theme/layout';
-import {TOUCH_LARGE} from '../../theme/metrics';
+import {TIGHT_FONT_SCALE, TOUCH_LARGE} from '../../theme/metrics';
 
 export interface PayHandlers {
   onPaidExact(): void;
@@ -27,6 +27,7 @@ export function PayButtons({
         title={t('register.paidExact')}
         disabled={empty}
         onPress={onPaidExact}
+        maxFontScale={TIGHT_FONT_SCALE}
         style={styles.button}
       />
       <Button
@@ -36,6 +37,7 @@ export function PayButtons({
         title={t('register.checkout')}
         disabled={empty}
         onPress={onCheckout}
+        maxFontScale={TIGHT_FONT_SCALE}
         style={styles.button}
       />
     </View>

@@ -112,5 +112,5 @@ export function ItemsHeader({listsHidden, onSwitch}: Props): ReactElement {
 const styles = StyleSheet.create({
   header: {gap: GAP, paddingTop: GUTTER, paddingBottom: 10},
   tools: {columnGap: 0},
-  buttons: {flexDirection: 'row'},
+  buttons: {flexDirection: 'row', marginLeft: 'auto'},
 });
