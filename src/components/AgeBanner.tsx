@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {layout} from '../theme/layout';
+import {TIGHT_FONT_SCALE} from '../theme/metrics';
 import {themedStyles} from '../theme/themedStyles';
 import {Icon} from './Icon';
 import {Text} from './Text';
