@@ -30,7 +30,7 @@ module.exports = {
       ...shared,
       displayName: 'native',
       preset: '@react-native/jest-preset',
-      resolver: 'react-native-reanimated/jest/resolver',
+      resolver: '<rootDir>/test/resolveAsMetro.js',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/test/setupNative.ts'],
       testMatch: ['<rootDir>/test/{screens,device}/**/*.test.{ts,tsx}'],
