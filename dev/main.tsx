@@ -16,12 +16,19 @@ function suppressContextMenu(event: Event): void {
   }
 }
 
+function topDialog(): Element | undefined {
+  return [...document.querySelectorAll('[role=dialog]')].at(-1);
+}
+
 /** A browser clicks whatever is under a finger that lifts, even a dialog that its long press has just opened. */
-function suppressStrayClick(event: TouchEvent): void {
-  const dialog = [...document.querySelectorAll('[role=dialog]')].at(-1);
-  if (event.cancelable && dialog && !dialog.contains(event.target as Node)) {
-    event.preventDefault();
-  }
+function suppressStrayClicks(): void {
+  let before: Element | undefined;
+  document.addEventListener('touchstart', () => (before = topDialog()));
+  document.addEventListener('touchend', event => {
+    if (event.cancelable && topDialog() !== before) {
+      event.preventDefault();
+    }
+  });
 }
 
 /** Each demo address is loaded once, so a reload keeps whatever was done to it since. */
@@ -46,7 +53,7 @@ async function start(): Promise<void> {
 
 document.documentElement.lang = system.preferredLocale();
 document.addEventListener('contextmenu', suppressContextMenu);
-document.addEventListener('touchend', suppressStrayClick);
+suppressStrayClicks();
 start().catch((error: Error) =>
   root.render(<Notice about="failed" detail={error.message} />),
 );

@@ -103,6 +103,15 @@ test.describe('the cart and Checkout', {tag: '@tablet'}, () => {
     await shown(page, 'cart-total').toHaveText('¥500');
   });
 
+  test('Undo works over the next customer’s Checkout', async ({page}) => {
+    await setUpBooth(page, [BOOK, CARD]);
+    await sell(page, 'Book');
+    await ringUp(page, 'Card');
+    await tapAll(page, 'checkout', 'undo', 'quick-1000', 'confirm');
+    await shown(page, 'last-change').toHaveText('Change ¥500');
+    await shown(page, 'today-total').toHaveText('¥500');
+  });
+
   test('a double tap pays once, while quick taps on items and keys all count', async ({
     page,
   }) => {
