@@ -1,4 +1,4 @@
-import {button, tile} from './support/booth';
+import {button, sell, tile} from './support/booth';
 import {countStoredImages} from './support/events';
 import {
   CAFE,
@@ -68,6 +68,32 @@ test('a duplicate keeps its photo when the original is deleted', async ({
     /^blob:/,
   );
   await expect(tile(page, CAFE)).toHaveCount(0);
+});
+
+test('a turned 48-megapixel photo is kept upright and small', async ({
+  page,
+}) => {
+  await tap(itemRow(page, CAFE));
+  await press(page, 'Remove the photo');
+  await pickPhotos(page, 'Choose photo', [
+    await jpegOf(page, 8064, 6048, {turned: true}),
+  ]);
+  const photo = page.locator('img[alt]:not([alt=""])');
+  await expect(photo).toHaveJSProperty('naturalWidth', 480);
+  await expect(photo).toHaveJSProperty('naturalHeight', 640);
+});
+
+test('an item whose photo file is gone gets the plain tile, and sells', async ({
+  page,
+}) => {
+  // It waits for the page to let go of the files, which the reload does.
+  await page.evaluate(() => {
+    indexedDB.deleteDatabase('kanbai-images');
+  });
+  await page.reload();
+  await expect(tile(page, CAFE).getByTestId('no-photo')).toBeVisible();
+  await sell(page, CAFE);
+  await expect(page.getByTestId('today-total')).toHaveText('¥800');
 });
 
 test('many photos become items on one screen', async ({page}) => {
