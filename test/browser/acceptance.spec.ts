@@ -20,7 +20,7 @@ import {
   tapMenu,
   expectEdges,
 } from './support/menu';
-import {press, reserve, row} from './support/reservations';
+import {reserve, row} from './support/reservations';
 import {
   exportAs,
   figures,
@@ -28,6 +28,7 @@ import {
   showOnSales,
   voidSale,
 } from './support/sales';
+import {press} from './support/taps';
 import {expect, goOffline, test} from './support/test';
 
 const A = {name: 'A', price: 500, stock: 10};

@@ -1,14 +1,13 @@
 import {button, setUpBooth, tile} from './support/booth';
 import {
-  chooseImage,
   expectEdges,
-  jpegOf,
   markItem,
   menuImage,
   saveMenu,
   startMenu,
   tapMenu,
 } from './support/menu';
+import {choosePhotos, jpegOf} from './support/photos';
 import {expect, test} from './support/test';
 import {longPress} from './support/touch';
 
@@ -115,7 +114,7 @@ test('a lost image file is reported, and choosing it again keeps the rectangles'
   await button(page, 'Set up the menu').tap();
   await expect(page.getByRole('alert')).toContainText('file is missing');
   await button(page, 'Change image').tap();
-  await chooseImage(
+  await choosePhotos(
     button(page, 'Choose another image'),
     await jpegOf(page, 900, 1200),
   );

@@ -1,15 +1,14 @@
 import type {Page} from '@playwright/test';
 import {button, openTab, setUpBooth, tile} from './support/booth';
 import {
-  chooseImage,
   dragOnMenu,
   expectEdges,
-  jpegOf,
   markItem,
   saveMenu,
   startMenu,
 } from './support/menu';
-import {press, tap} from './support/reservations';
+import {choosePhotos, jpegOf} from './support/photos';
+import {press, tap} from './support/taps';
 import {expect, test} from './support/test';
 
 function rectangle(page: Page, name: string) {
@@ -29,7 +28,7 @@ async function editItem(page: Page, name: string) {
 
 async function replaceImage(page: Page, image: Buffer) {
   await button(page, 'Change image').tap();
-  await chooseImage(button(page, 'Choose another image'), image);
+  await choosePhotos(button(page, 'Choose another image'), image);
 }
 
 test.use({viewport: {width: 320, height: 568}});

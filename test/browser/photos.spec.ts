@@ -6,9 +6,8 @@ import {
   fillItem,
   itemRow,
   openDemoItems,
-  pickPhotos,
 } from './support/items';
-import {jpegOf} from './support/menu';
+import {choosePhotos, jpegOf} from './support/photos';
 import {press, tap} from './support/taps';
 import {expect, test} from './support/test';
 
@@ -29,15 +28,15 @@ test('a discarded, replaced or removed photo leaves no file', async ({
 }) => {
   const photo = await jpegOf(page, 4000, 3000, {turned: true});
   await tap(itemRow(page, CAFE));
-  await pickPhotos(page, 'Choose photo', [NO_IMAGE]);
+  await choosePhotos(button(page, 'Choose photo'), NO_IMAGE);
   await expect(page.getByRole('alert')).toContainText('not an image');
-  await pickPhotos(page, 'Choose photo', [photo]);
+  await choosePhotos(button(page, 'Choose photo'), photo);
   await expectMoreFiles(page, 1);
   await press(page, 'Back', 'Discard');
   await expectMoreFiles(page, 0);
 
   await tap(itemRow(page, CAFE));
-  await pickPhotos(page, 'Choose photo', [photo]);
+  await choosePhotos(button(page, 'Choose photo'), photo);
   await expectMoreFiles(page, 1);
   await press(page, 'Save');
   const picture = itemRow(page, CAFE).locator('img');
@@ -75,9 +74,10 @@ test('a turned 48-megapixel photo is kept upright and small', async ({
 }) => {
   await tap(itemRow(page, CAFE));
   await press(page, 'Remove the photo');
-  await pickPhotos(page, 'Choose photo', [
+  await choosePhotos(
+    button(page, 'Choose photo'),
     await jpegOf(page, 8064, 6048, {turned: true}),
-  ]);
+  );
   const photo = page.locator('img[alt]:not([alt=""])');
   await expect(photo).toHaveJSProperty('naturalWidth', 480);
   await expect(photo).toHaveJSProperty('naturalHeight', 640);
@@ -100,7 +100,13 @@ test('many photos become items on one screen', async ({page}) => {
   const photo = await jpegOf(page, 600, 800);
   const entry = (number: number) =>
     page.getByRole('group', {name: `Photo ${number}`});
-  await pickPhotos(page, 'Add from photos', [photo, photo, NO_IMAGE, photo]);
+  await choosePhotos(
+    button(page, 'Add from photos'),
+    photo,
+    photo,
+    NO_IMAGE,
+    photo,
+  );
   await expect(entry(3)).toContainText('not an image');
   await fillItem(entry(1), 'Zine', '300', '20');
   await press(page, 'Save');

@@ -1,6 +1,6 @@
 import type {Locator, Page} from '@playwright/test';
 import {field, labelledFirst, openTab} from './booth';
-import {press, tap} from './taps';
+import {tap} from './taps';
 import {expect} from './test';
 
 export const CAFE = 'Starfall Café 1';
@@ -43,14 +43,4 @@ export async function expectFigures(page: Page, ...figures: string[]) {
   for (const name of figures) {
     await expect(page.getByRole('group', {name, exact: true})).toBeVisible();
   }
-}
-
-export async function pickPhotos(page: Page, opener: string, files: Buffer[]) {
-  const chooser = page.waitForEvent('filechooser');
-  await press(page, opener);
-  await (
-    await chooser
-  ).setFiles(
-    files.map(buffer => ({name: 'photo.jpg', mimeType: 'image/jpeg', buffer})),
-  );
 }

@@ -3,8 +3,6 @@ import {button, field, openTab} from './booth';
 import {press, tap} from './taps';
 import {expect} from './test';
 
-export {press, tap};
-
 export const BOOK = {name: 'Book', price: 500, stock: 5};
 export const CARD = {name: 'Card', price: 200, stock: 2};
 

@@ -32,7 +32,7 @@ async function pointOf(target: Target): Promise<Point> {
 }
 
 /** Real touch input, which scrolls and raises pointer events as a finger does. */
-export async function withFinger(
+async function withFinger(
   page: Page,
   gesture: (finger: Finger) => Promise<unknown>,
 ) {
