@@ -36,7 +36,7 @@ async function goHome(page: Page) {
 /** Adds up the last amount that each row names. */
 async function sumOfRows(rows: Locator) {
   const names = await rows.evaluateAll(all =>
-    all.map(row => row.ariaLabel ?? row.textContent),
+    all.map(row => row.ariaLabel ?? row.innerText),
   );
   return sumOf(names, name =>
     Number(/.*¥([\d,]*\d)/s.exec(name)![1].replaceAll(',', '')),
