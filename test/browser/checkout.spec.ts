@@ -1,4 +1,5 @@
 import type {Page} from '@playwright/test';
+import {HEADER_HEIGHT} from '../../src/theme/metrics';
 import {
   button,
   openTab,
@@ -8,7 +9,7 @@ import {
   tile,
   typeAmount,
 } from './support/booth';
-import {tap} from './support/taps';
+import {press, tap} from './support/taps';
 import {expect, test} from './support/test';
 import {doubleTap, drag, pointIn} from './support/touch';
 
@@ -165,26 +166,37 @@ test.describe('the cart and Checkout', {tag: '@tablet'}, () => {
   });
 });
 
-test('Change and Confirm stay in view in the smallest windows', async ({
-  page,
-}) => {
-  await setUpBooth(page, [{...BOOK, price: 12_300}]);
-  await ringUp(page, 'Book');
-  await tapAll(page, 'checkout', 'quick-20000');
-  for (const [width, height] of [
-    [320, 568],
-    [568, 320],
-    [375, 667],
-    [360, 740],
-  ]) {
-    await page.setViewportSize({width, height});
-    for (const testId of [
-      'checkout-total',
-      'change',
-      'quick-exact',
-      'confirm',
-    ]) {
-      await shown(page, testId).toBeInViewport({ratio: 1});
+for (const adultOnly of [false, true]) {
+  test(`Checkout fits the smallest windows${adultOnly ? ', with the age banner clear of toasts' : ''}`, async ({
+    page,
+  }) => {
+    await setUpBooth(page, [{...BOOK, price: 12_300}]);
+    if (adultOnly) {
+      await openTab(page, 'Items');
+      await press(page, /^Book, /, /^More options/);
+      await tap(page.getByRole('switch', {name: '18+ only'}));
+      await press(page, 'Save');
+      await openTab(page, 'Register');
     }
-  }
-});
+    await ringUp(page, 'Book');
+    await tapAll(page, 'checkout', 'quick-20000');
+    const topmost = adultOnly
+      ? page.getByRole('dialog').getByText('Check age')
+      : page.getByTestId('checkout-total');
+    for (const [width, height] of [
+      [320, 568],
+      [568, 320],
+      [375, 667],
+      [360, 740],
+      [390, 844],
+    ]) {
+      await page.setViewportSize({width, height});
+      for (const testId of ['change', 'quick-exact', 'confirm']) {
+        await shown(page, testId).toBeInViewport({ratio: 1});
+      }
+      await expect
+        .poll(async () => (await topmost.boundingBox())?.y)
+        .toBeGreaterThan(HEADER_HEIGHT);
+    }
+  });
+}

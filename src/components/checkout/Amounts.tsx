@@ -18,6 +18,7 @@ interface Props {
   received: number;
   width: number;
   tight: boolean;
+  changeSize: number;
 }
 
 export function Amounts({
@@ -27,6 +28,7 @@ export function Amounts({
   received,
   width,
   tight,
+  changeSize,
 }: Props): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
@@ -36,7 +38,6 @@ export function Amounts({
   const label = tight
     ? ({size: 'tiny', tone: 'secondary'} as const)
     : {style: layout.fill};
-  const changeSize = tight ? 52 : Math.round(width / 5.7);
   const covered = received >= total;
   const tone = covered ? 'success' : 'warning';
   return (

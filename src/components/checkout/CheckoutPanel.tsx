@@ -36,13 +36,15 @@ export function CheckoutPanel({
   const styles = useStyles();
   const {catalog} = useBoothStore().getState();
   const {left, right, bottom} = useSafeAreaInsets();
+  const checkAge = needsAgeCheck(lines, catalog);
   const {
     sideBySide,
     tight,
+    changeSize,
     columnWidth: width,
     keyHeight,
     gap,
-  } = checkoutLayout(useSafeWindow());
+  } = checkoutLayout(useSafeWindow(), checkAge);
   const [{amount, typing}, entry] = useTender();
   const total = totalOf(lines);
   const quick = {
@@ -55,13 +57,7 @@ export function CheckoutPanel({
   };
   return (
     <View style={styles.screen}>
-      <Header title={t('register.checkout')} onBack={onClose}>
-        {needsAgeCheck(lines, catalog) && (
-          <View style={styles.age}>
-            <AgeBanner />
-          </View>
-        )}
-      </Header>
+      <Header title={t('register.checkout')} onBack={onClose} />
       <View
         style={[
           layout.fill,
@@ -75,7 +71,9 @@ export function CheckoutPanel({
         ]}>
         <View style={sideBySide ? styles.columns : [layout.fill, {gap}]}>
           <View style={[styles.amounts, {width, gap}]}>
+            {checkAge && <AgeBanner />}
             <Amounts
+              changeSize={changeSize}
               summary={formatLines(t, lines, catalog)}
               units={unitsOf(lines)}
               total={total}
@@ -108,5 +106,4 @@ const useStyles = themedStyles(colors => ({
   screen: {flex: 1, backgroundColor: colors.background},
   columns: {flexDirection: 'row', gap: GUTTER},
   amounts: {flexGrow: 1},
-  age: {marginRight: 10},
 }));

@@ -5,6 +5,7 @@ import {
   TOUCH,
   TOUCH_LARGE,
 } from '../../theme/metrics';
+import {clamp} from '../../utils/numbers';
 import type {SafeWindow} from '../useSafeWindow';
 
 const MAX_COLUMN = 560;
@@ -13,6 +14,12 @@ const MAX_KEY = 112;
 const KEY_ROWS = {stacked: 7, sideBySide: 5};
 /** Stacked, the rest of the height goes to the amounts. */
 const KEYS_SHARE = 0.65;
+/** The window height that each arrangement needs. */
+const LEAST_HEIGHT = {
+  stacked: {tightWithBanner: 620, roomy: 740, roomyWithBanner: 840},
+  sideBySide: {tightWithBanner: 360, roomy: 560, roomyWithBanner: 600},
+};
+const CHANGE_SIZE = {smallest: 34, tight: 52, ofWidth: 0.175};
 
 export interface KeySpacing {
   keyHeight: number;
@@ -24,11 +31,24 @@ export interface CheckoutLayout extends KeySpacing {
   /** In a short window the amounts are set smaller, so that nothing has to scroll. */
   tight: boolean;
   columnWidth: number;
+  changeSize: number;
 }
 
-export function checkoutLayout({width, height}: SafeWindow): CheckoutLayout {
+export function checkoutLayout(
+  {width, height}: SafeWindow,
+  hasBanner: boolean,
+): CheckoutLayout {
   const sideBySide = width > height;
-  const tight = height < (sideBySide ? 560 : 740);
+  const least = LEAST_HEIGHT[sideBySide ? 'sideBySide' : 'stacked'];
+  const tight = height < (hasBanner ? least.roomyWithBanner : least.roomy);
+  const tightChange =
+    hasBanner && height < least.tightWithBanner
+      ? CHANGE_SIZE.smallest
+      : CHANGE_SIZE.tight;
+  const columnWidth = Math.min(
+    MAX_COLUMN,
+    sideBySide ? (width - 3 * GUTTER) / 2 : width - 2 * GUTTER,
+  );
   const gap = tight ? 4 : GAP;
   const free = height - HEADER_HEIGHT - gap;
   const rowHeight = sideBySide
@@ -38,13 +58,14 @@ export function checkoutLayout({width, height}: SafeWindow): CheckoutLayout {
     sideBySide,
     tight,
     gap,
-    keyHeight: Math.min(
+    columnWidth,
+    keyHeight: clamp(
+      Math.floor(rowHeight - gap),
+      tight ? TOUCH : TOUCH_LARGE,
       MAX_KEY,
-      Math.max(tight ? TOUCH : TOUCH_LARGE, Math.floor(rowHeight - gap)),
     ),
-    columnWidth: Math.min(
-      MAX_COLUMN,
-      sideBySide ? (width - 3 * GUTTER) / 2 : width - 2 * GUTTER,
-    ),
+    changeSize: tight
+      ? tightChange
+      : Math.round(columnWidth * CHANGE_SIZE.ofWidth),
   };
 }
