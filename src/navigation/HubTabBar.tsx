@@ -7,6 +7,7 @@ import {Text} from '../components/Text';
 import {Touchable} from '../components/Touchable';
 import {useSafeWindow} from '../components/useSafeWindow';
 import {useBooth} from '../context/BoothContext';
+import {stillWaiting} from '../domain/reservationList';
 import {layout} from '../theme/layout';
 import {tabBarHeight, TIGHT_FONT_SCALE} from '../theme/metrics';
 import {themedStyles} from '../theme/themedStyles';
@@ -30,7 +31,7 @@ export function HubTabBar({
   const height = tabBarHeight(useSafeWindow().height) + insets.bottom;
   const reservations = useBooth(booth => booth.reservations);
   const waiting = useMemo(
-    () => reservations?.filter(({status}) => status === 'waiting').length ?? 0,
+    () => stillWaiting(reservations ?? []).length,
     [reservations],
   );
   return (

@@ -1,21 +1,15 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {CountBadge} from '../../components/items/CountBadge';
+import {StyleSheet, View} from 'react-native';
 import {ItemName} from '../../components/items/ItemName';
-import {ItemPicture} from '../../components/items/ItemPicture';
-import {
-  OfferButton,
-  type OfferHandlers,
-} from '../../components/items/OfferButton';
+import type {OfferHandlers} from '../../components/items/OfferButton';
 import {STOCK_TONE, stockLabel} from '../../components/items/offerLabel';
+import {OfferStrip} from '../../components/items/OfferStrip';
 import {Text} from '../../components/Text';
 import type {Size} from '../../domain/hotspots';
 import {isGone, type Offer} from '../../domain/offer';
 import {formatPrice} from '../../i18n/format';
 import {layout} from '../../theme/layout';
-import {RADIUS, SHADOW} from '../../theme/metrics';
-import {themedStyles} from '../../theme/themedStyles';
 
 /** A tile on its side, low enough to leave a phone's height to the menu. */
 export function OfferCard({
@@ -24,18 +18,14 @@ export function OfferCard({
   ...handlers
 }: OfferHandlers & {offer: Offer; size: Size}): ReactElement {
   const {t} = useTranslation();
-  const styles = useStyles();
-  const {name, image, level, qty} = offer;
+  const {name, level} = offer;
   const tone = isGone(level) ? 'secondary' : 'text';
   return (
-    <OfferButton
+    <OfferStrip
       {...handlers}
-      testID="tile"
       offer={offer}
-      style={[layout.row, styles.card, size, qty > 0 && styles.chosen]}>
-      <View style={isGone(level) && styles.dimmed}>
-        <ItemPicture name={name} image={image} width={44} height={54} />
-      </View>
+      pictureWidth={44}
+      style={[styles.card, size]}>
       <View style={layout.fill}>
         <ItemName name={name} size="small" tone={tone} />
         <Text bold tone={tone}>
@@ -50,21 +40,8 @@ export function OfferCard({
           {stockLabel(t, offer)}
         </Text>
       </View>
-      <CountBadge count={qty} style={styles.badge} />
-    </OfferButton>
+    </OfferStrip>
   );
 }
 
-const useStyles = themedStyles(colors => ({
-  card: {
-    paddingHorizontal: 2,
-    borderWidth: 3,
-    borderRadius: RADIUS,
-    borderColor: colors.card,
-    backgroundColor: colors.card,
-    boxShadow: SHADOW.card,
-  },
-  chosen: {borderColor: colors.primary},
-  dimmed: {opacity: 0.3},
-  badge: {top: 0, left: 0, right: 'auto'},
-}));
+const styles = StyleSheet.create({card: {paddingHorizontal: 2}});

@@ -1,21 +1,16 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {CountBadge} from '../../components/items/CountBadge';
+import {StyleSheet, View} from 'react-native';
 import {ItemName} from '../../components/items/ItemName';
-import {ItemPicture} from '../../components/items/ItemPicture';
-import {
-  OfferButton,
-  type OfferHandlers,
-} from '../../components/items/OfferButton';
+import type {OfferHandlers} from '../../components/items/OfferButton';
 import {STOCK_TONE, stockLabel} from '../../components/items/offerLabel';
+import {OfferStrip} from '../../components/items/OfferStrip';
 import {Pill} from '../../components/Pill';
 import {Text} from '../../components/Text';
 import {isGone, type Offer} from '../../domain/offer';
 import {formatPrice} from '../../i18n/format';
 import {layout} from '../../theme/layout';
-import {GUTTER, RADIUS, SHADOW, TIGHT_FONT_SCALE} from '../../theme/metrics';
-import {themedStyles} from '../../theme/themedStyles';
+import {GUTTER, TIGHT_FONT_SCALE} from '../../theme/metrics';
 
 export const OFFER_ROW_HEIGHT = 72;
 
@@ -24,18 +19,14 @@ export function OfferRow({
   ...handlers
 }: OfferHandlers & {offer: Offer}): ReactElement {
   const {t} = useTranslation();
-  const styles = useStyles();
-  const {name, image, level, qty} = offer;
+  const {name, level} = offer;
   const tone = isGone(level) ? 'secondary' : 'text';
   return (
-    <OfferButton
+    <OfferStrip
       {...handlers}
-      testID="tile"
       offer={offer}
-      style={[layout.row, styles.row, qty > 0 && styles.chosen]}>
-      <View style={isGone(level) && styles.dimmed}>
-        <ItemPicture name={name} image={image} width={54} />
-      </View>
+      pictureWidth={54}
+      style={styles.row}>
       <View style={layout.fill}>
         <ItemName bold name={name} tone={tone} />
         <View style={layout.row}>
@@ -59,25 +50,16 @@ export function OfferRow({
         maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
         {formatPrice(t, offer.price)}
       </Text>
-      <CountBadge count={qty} style={styles.badge} />
-    </OfferButton>
+    </OfferStrip>
   );
 }
 
-const useStyles = themedStyles(colors => ({
+const styles = StyleSheet.create({
   row: {
     flex: 1,
     height: OFFER_ROW_HEIGHT,
     gap: GUTTER,
     paddingLeft: 6,
     paddingRight: 10,
-    borderWidth: 3,
-    borderRadius: RADIUS,
-    borderColor: colors.card,
-    backgroundColor: colors.card,
-    boxShadow: SHADOW.card,
   },
-  chosen: {borderColor: colors.primary},
-  dimmed: {opacity: 0.3},
-  badge: {top: 1, left: 36, right: 'auto'},
-}));
+});

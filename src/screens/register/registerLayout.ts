@@ -6,6 +6,7 @@ import {
   tabBarHeight,
   TOUCH,
 } from '../../theme/metrics';
+import {clamp} from '../../utils/numbers';
 import {CART_SHEET_HEIGHT} from './CartSheet';
 import type {Point} from './FlyToCart';
 
@@ -27,7 +28,7 @@ export interface RegisterLayout {
 export function registerLayout({width, height}: SafeWindow): RegisterLayout {
   const hasPanel = width >= PANEL.fromWindow || width > height;
   const panelWidth = hasPanel
-    ? Math.round(Math.min(PANEL.max, Math.max(PANEL.min, width * PANEL.share)))
+    ? Math.round(clamp(width * PANEL.share, PANEL.min, PANEL.max))
     : 0;
   const sceneHeight = height - HEADER_HEIGHT - tabBarHeight(height);
   return {

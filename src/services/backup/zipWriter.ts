@@ -1,7 +1,8 @@
-import {Zip, ZipDeflate, ZipPassThrough} from 'fflate';
+import {ZipDeflate, ZipPassThrough} from 'fflate';
 import {refuse} from '../../domain/errors';
 import {yieldToUi} from '../../utils/batches';
 import type {OutgoingFile} from '../files';
+import {createZipStream} from '../zipStream';
 import {createAllowance, MAX_BACKUP_BYTES, type EntryKind} from './limits';
 
 const SLICE_BYTES = 256 * 1024;
@@ -14,25 +15,15 @@ export interface ZipWriter {
 /** Each entry is in the file before `add` resolves, so nothing piles up in memory. */
 export function createZipWriter(file: OutgoingFile): ZipWriter {
   const allow = createAllowance();
-  const pending: Uint8Array[] = [];
   let written = 0;
   let sinceYield = 0;
-  const zip = new Zip((error, chunk) => {
-    if (error) {
-      throw error;
+  const {zip, flush} = createZipStream(chunk => {
+    written += chunk.length;
+    if (written > MAX_BACKUP_BYTES) {
+      refuse({code: 'backupTooLarge'});
     }
-    pending.push(chunk);
+    return file.append(chunk);
   });
-
-  async function flush(): Promise<void> {
-    for (const chunk of pending.splice(0)) {
-      written += chunk.length;
-      if (written > MAX_BACKUP_BYTES) {
-        refuse({code: 'backupTooLarge'});
-      }
-      await file.append(chunk);
-    }
-  }
 
   return {
     async add(path, kind, bytes) {

@@ -1,5 +1,5 @@
 import {fromByteArray} from 'base64-js';
-import {strToU8, Zip, ZipPassThrough} from 'fflate';
+import {strToU8, ZipPassThrough} from 'fflate';
 import {
   appendFile,
   CachesDirectoryPath,
@@ -11,6 +11,7 @@ import {
 import Share from 'react-native-share';
 import type {OutgoingFile, Sharing} from '../files';
 import {DATABASE_FILE} from '../sqlite/SqlConnection';
+import {createZipStream} from '../zipStream';
 import {DATABASE_PATH} from './database';
 import {
   discard,
@@ -56,18 +57,7 @@ async function writeZip(
   archive: OutgoingFile,
   paths: readonly string[],
 ): Promise<void> {
-  const pending: Uint8Array[] = [];
-  const zip = new Zip((error, chunk) => {
-    if (error) {
-      throw error;
-    }
-    pending.push(chunk);
-  });
-  async function flush(): Promise<void> {
-    for (const chunk of pending.splice(0)) {
-      await archive.append(chunk);
-    }
-  }
+  const {zip, flush} = createZipStream(archive.append);
 
   for (const path of paths) {
     const file = await openFile(path);
