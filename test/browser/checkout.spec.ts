@@ -155,7 +155,7 @@ test.describe('the cart and Checkout', {tag: '@tablet'}, () => {
     const place = await tile(page, 'Card').boundingBox();
     await ringUp(page, 'Book', 'Card');
     if (project.name === 'phone') {
-      await drag(page, page.getByTestId('cart-handle'), {x: 195, y: 300});
+      await drag(page, page.getByTestId('cart-toggle'), {x: 195, y: 300});
     }
     await button(page, 'One more Book').tap();
     await button(page, 'One fewer Card').tap();
@@ -164,6 +164,24 @@ test.describe('the cart and Checkout', {tag: '@tablet'}, () => {
     await button(page, 'Clear').tap();
     await shown(page, 'paid-exact').toBeDisabled();
   });
+});
+
+test('the cart’s sheet closes when pulled down, and when the cart is paid', async ({
+  page,
+}) => {
+  const sheet = page.getByRole('heading', {name: 'Cart'});
+  await setUpBooth(page, [BOOK]);
+  await ringUp(page, 'Book');
+  await tapAll(page, 'cart-toggle');
+  await button(page, 'One more Book').tap();
+  await drag(page, sheet, {x: 100, y: 780});
+  await expect(sheet).toHaveCount(0);
+
+  await tapAll(page, 'cart-toggle');
+  await expect(sheet).toBeVisible();
+  await sell(page);
+  await expect(sheet).toHaveCount(0);
+  await shown(page, 'today-total').toHaveText('¥1,600');
 });
 
 for (const adultOnly of [false, true]) {

@@ -117,7 +117,7 @@ test('a tap beside a sheet puts the keyboard away before it closes the sheet', a
 test('the open cart takes the back button, but only while the register is in view', async () => {
   const {backHandlers} = await openHub();
   expect(backHandlers.size).toBe(0);
-  fireEvent(screen.getByTestId('cart-handle'), 'change', 1);
+  await tap('cart-toggle');
   expect(backHandlers.size).toBe(1);
   await tap(screen.getByRole('tab', {name: 'Sales'}));
   expect(backHandlers.size).toBe(0);

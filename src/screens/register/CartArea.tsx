@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {Checkout} from '../../components/checkout/Checkout';
 import {CartPanel} from './CartPanel';
-import {CartSheet} from './CartSheet';
+import {CartBar} from './CartBar';
 import {usePayment} from './usePayment';
 
 /** The cart and its way to payment: a panel of this width, or a bottom sheet when it is 0. */
@@ -12,7 +12,7 @@ export function CartArea({panelWidth}: {panelWidth: number}): ReactElement {
       {panelWidth > 0 ? (
         <CartPanel width={panelWidth} {...handlers} />
       ) : (
-        <CartSheet {...handlers} />
+        <CartBar {...handlers} />
       )}
       {checkout && <Checkout {...checkout} />}
     </>

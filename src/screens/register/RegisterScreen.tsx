@@ -15,7 +15,7 @@ import {found} from '../../domain/errors';
 import {layout} from '../../theme/layout';
 import {HEADER_HEIGHT} from '../../theme/metrics';
 import {CartArea} from './CartArea';
-import {CART_SHEET_HEIGHT} from './CartSheet';
+import {CART_BAR_HEIGHT} from './CartBar';
 import {Counter} from './Counter';
 import {FlyToCart, type Launcher} from './FlyToCart';
 import {registerLayout} from './registerLayout';
@@ -86,7 +86,7 @@ export function RegisterScreen(): ReactElement {
 
   return (
     <View style={styles.register}>
-      <View style={[layout.fill, panelWidth === 0 && styles.aboveSheet]}>
+      <View style={[layout.fill, panelWidth === 0 && styles.aboveBar]}>
         <Counter
           width={shelfWidth}
           height={shelfHeight}
@@ -106,5 +106,5 @@ export function RegisterScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   register: {flex: 1, flexDirection: 'row', overflow: 'hidden'},
-  aboveSheet: {marginBottom: CART_SHEET_HEIGHT},
+  aboveBar: {marginBottom: CART_BAR_HEIGHT},
 });

@@ -7,7 +7,7 @@ import {
   TOUCH,
 } from '../../theme/metrics';
 import {clamp} from '../../utils/numbers';
-import {CART_SHEET_HEIGHT} from './CartSheet';
+import {CART_BAR_HEIGHT} from './CartBar';
 import type {Point} from './FlyToCart';
 
 const PANEL = {fromWindow: 700, min: 320, max: 380, share: 0.34};
@@ -36,7 +36,7 @@ export function registerLayout({width, height}: SafeWindow): RegisterLayout {
     short: height < SHORT_WINDOW,
     shelfWidth: width - panelWidth,
     shelfHeight:
-      sceneHeight - MODE_SWITCH_HEIGHT - (hasPanel ? 0 : CART_SHEET_HEIGHT),
+      sceneHeight - MODE_SWITCH_HEIGHT - (hasPanel ? 0 : CART_BAR_HEIGHT),
     cartIcon: {
       x: (hasPanel ? width - panelWidth : 0) + CART_ICON.fromLeft,
       y: sceneHeight - CART_ICON.fromBottom,
