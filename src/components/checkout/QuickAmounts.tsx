@@ -3,12 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {extraAmounts, FIXED_NOTES} from '../../domain/tender';
 import {layout} from '../../theme/layout';
-import {RADIUS, TEXT_SIZE} from '../../theme/metrics';
-import {themedStyles} from '../../theme/themedStyles';
 import {formatYen} from '../../utils/numbers';
-import {Figure} from '../Figure';
-import {Touchable} from '../Touchable';
 import type {KeySpacing} from './checkoutLayout';
+import {QuickButton} from './QuickButton';
 
 const COLUMNS = 4;
 
@@ -31,7 +28,6 @@ export function QuickAmounts({
   onChoose,
 }: Props): ReactElement | null {
   const {t} = useTranslation();
-  const styles = useStyles();
   const notes = (row === 'fixed' ? FIXED_NOTES : extraAmounts(total)).map(
     amount => ({id: String(amount), amount, label: formatYen(amount)}),
   );
@@ -42,33 +38,16 @@ export function QuickAmounts({
   const size = {width: (width + gap) / COLUMNS - gap, height: keyHeight};
   return buttons.length === 0 ? null : (
     <View style={[layout.row, {gap}]}>
-      {buttons.map(({id, amount, label}) => (
-        <Touchable
-          key={id}
-          testID={`quick-${id}`}
-          disabled={amount < total}
-          onPress={() => onChoose(amount)}
-          style={[
-            layout.center,
-            styles.button,
-            size,
-            amount === chosen && styles.chosen,
-            amount < total && styles.disabled,
-          ]}>
-          <Figure
-            text={label}
-            fontSize={TEXT_SIZE.large}
-            maxWidth={size.width - 6}
-            tone={amount === chosen ? 'onPrimary' : 'primary'}
-          />
-        </Touchable>
+      {buttons.map(button => (
+        <QuickButton
+          key={button.id}
+          {...button}
+          {...size}
+          chosen={button.amount === chosen}
+          disabled={button.amount < total}
+          onChoose={onChoose}
+        />
       ))}
     </View>
   );
 }
-
-const useStyles = themedStyles(colors => ({
-  button: {borderRadius: RADIUS, backgroundColor: colors.primarySoft},
-  chosen: {backgroundColor: colors.primary},
-  disabled: {opacity: 0.35},
-}));

@@ -32,8 +32,8 @@ export function TileList({
       renderItem={renderRow}
       getItemLayout={(_, index) => ({length, offset: length * index, index})}
       initialNumToRender={Math.ceil(viewHeight / length)}
-      maxToRenderPerBatch={3}
-      windowSize={5}
+      maxToRenderPerBatch={2}
+      windowSize={3}
     />
   );
 }

@@ -8,6 +8,7 @@ import {
 import {StyleSheet} from 'react-native';
 import Animated from 'react-native-reanimated';
 import {ItemPicture} from '../../components/items/ItemPicture';
+import {afterPaint} from '../../utils/afterPaint';
 
 const SIZE = 56;
 const DURATION_MS = 380;
@@ -41,7 +42,7 @@ export function FlyToCart({
     () => ({
       // A frame late, so that the new total never waits for the decoration.
       launch: next =>
-        requestAnimationFrame(() =>
+        afterPaint(() =>
           setFlight(last => ({...next, key: (last?.key ?? 0) + 1})),
         ),
     }),
