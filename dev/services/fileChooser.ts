@@ -1,6 +1,6 @@
 import {refuse} from '../../src/domain/errors';
 import type {FilePicker} from '../../src/services/files';
-import type {PhotoLibrary} from '../../src/services/photos';
+import {withinLimit, type PhotoLibrary} from '../../src/services/photos';
 
 function chooseFiles(
   options: {accept?: string; multiple?: boolean} = {},
@@ -22,7 +22,7 @@ function chooseFiles(
 export const photoLibrary: PhotoLibrary = {
   async pick(_use, limit) {
     const files = await chooseFiles({accept: 'image/*', multiple: limit > 1});
-    return files.slice(0, limit).map(file => URL.createObjectURL(file));
+    return withinLimit(files, limit).map(file => URL.createObjectURL(file));
   },
 };
 

@@ -37,7 +37,7 @@ export type Problem =
         | 'setHasNoStock';
       name: string;
     }
-  | {code: 'quantityLimit' | 'totalLimit'; max: number}
+  | {code: 'quantityLimit' | 'totalLimit' | 'tooManyPhotos'; max: number}
   | {code: 'fileTooLarge'; maxBytes: number}
   | {code: 'backupBreaksRule'; name: string; rule: Problem}
   | {

@@ -36,12 +36,12 @@ onBothPhones(os => {
     });
   });
 
-  test('holds a chooser that ignores the limit to it', async () => {
+  test('says so when a chooser that ignores the limit returns too many', async () => {
     const assets = ['1.jpg', '2.png', '3.jpg'].map(asset);
-    expect(await pickWith({assets}, 2)).toEqual([
-      assets[0]!.uri,
-      assets[1]!.uri,
-    ]);
+    await expect(pickWith({assets}, 2)).rejects.toMatchObject({
+      problem: {code: 'tooManyPhotos', max: 2},
+    });
+    expect(await pickWith({assets}, 3)).toEqual(assets.map(({uri}) => uri));
   });
 
   test('cancelling picks nothing', async () => {

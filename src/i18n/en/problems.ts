@@ -24,6 +24,7 @@ export const problems = {
   setHasNoStock: '{{name}} is a set. Adjust the stock of its parts instead.',
   quantityLimit: 'A quantity must be from 1 to {{max}}.',
   totalLimit: 'One sale can’t come to more than ¥{{max}}.',
+  tooManyPhotos: 'Too many photos. Choose up to {{max}} at a time.',
   fileTooLarge: 'That file is over the limit of {{max}} MB.',
   notFound: 'That record no longer exists.',
   noLines: 'Choose at least one item.',

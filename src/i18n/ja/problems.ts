@@ -28,6 +28,7 @@ export const problems: typeof english = {
     '「{{name}}」はセットです。中身の頒布物の在庫を調整してください。',
   quantityLimit: '数量は1〜{{max}}点です。',
   totalLimit: '1回の会計は¥{{max}}までです。',
+  tooManyPhotos: '一度に選べる写真は{{max}}枚までです。',
   fileTooLarge: 'ファイルが上限の{{max}} MBを超えています。',
   notFound: 'この記録は見つかりません。',
   noLines: '頒布物を1点以上選んでください。',

@@ -7,7 +7,7 @@ import {
 } from 'react-native-image-picker';
 import {refuse, StorageFull} from '../../domain/errors';
 import {IMAGE_EDGE, type ImageUse} from '../ImageStore';
-import type {PhotoLibrary} from '../photos';
+import {withinLimit, type PhotoLibrary} from '../photos';
 import {explainFailedWrite, isNearlyFull} from './disk';
 import {keepTemporaryPhotos} from './temporaryPhotos';
 
@@ -60,7 +60,7 @@ export const photoLibrary: PhotoLibrary = {
     try {
       const assets = await assetsOf(response);
       // The file chooser of older Android versions knows no limit.
-      uris = assets.slice(0, limit).flatMap(({uri}) => uri ?? []);
+      uris = withinLimit(assets, limit).flatMap(({uri}) => uri ?? []);
       return uris;
     } finally {
       await keepTemporaryPhotos(uris);
