@@ -10,7 +10,7 @@ export const settings = {
   version: 'Version {{version}}',
   noData: 'No data is collected',
   noDataDetail:
-    'Your events, photos, sales and reservations stay on this device, unless you share an export or a backup yourself. Kanbai has no account and never connects to the internet.',
+    'Kanbai has no account and never connects to the internet. Your events, photos, sales and reservations leave this device only in a file that you share, or in the device’s own backup.',
   free: 'Free, with no ads',
   freeDetail:
     'There is nothing to buy, and Kanbai takes no part of your sales.',
