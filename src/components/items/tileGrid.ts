@@ -8,7 +8,7 @@ import {widthInEms} from '../../utils/textWidth';
 
 const MIN_TILE = {phone: 92, tablet: 140};
 const PHONE_COLUMNS = 3;
-const TABLET_GRID = 560;
+const TABLET_GRID = {width: 560, height: 800};
 const CAPTION_PADDING = {vertical: 10, horizontal: 16};
 const MIN_PICTURE_HEIGHT = 48;
 
@@ -58,7 +58,7 @@ export function tileGrid(
       Math.floor((width + GAP) / (tile * Math.min(fontScale, 1.2) + GAP)),
     );
   const columns =
-    width >= TABLET_GRID
+    width >= TABLET_GRID.width || (maxHeight ?? 0) >= TABLET_GRID.height
       ? fitting(MIN_TILE.tablet)
       : Math.max(
           Math.min(PHONE_COLUMNS, fitting(MIN_TILE.phone)),
