@@ -72,8 +72,8 @@ export function findNamesake(
   reservations: readonly Reservation[],
 ): Reservation | null {
   const key = labelKeyOf(draft);
-  const namesakes = reservations.filter(
-    other => other.status === 'waiting' && labelKeyOf(other) === key,
+  const namesakes = stillWaiting(reservations).filter(
+    other => labelKeyOf(other) === key,
   );
   return namesakes.some(({id}) => id === draft.id)
     ? null

@@ -1,6 +1,7 @@
 import type {Catalog, Item, Line, Reservation} from '../types/records';
 import {found} from './errors';
 import {qtyOf} from './lines';
+import {stillWaiting} from './reservationList';
 import {copiesIn, isSet} from './stock';
 
 /** One reservation's share of a pile. */
@@ -36,9 +37,8 @@ export function pilesToSetAside(
   catalog: Catalog,
 ): Pile[] {
   const piles = new Map<string, Pile>();
-  for (const reservation of reservations) {
-    const lines = reservation.status === 'waiting' ? reservation.lines : [];
-    for (const line of lines) {
+  for (const reservation of stillWaiting(reservations)) {
+    for (const line of reservation.lines) {
       const reserved = found(catalog.get(line.itemId));
       for (const part of copiesIn(reserved)) {
         const item = found(catalog.get(part.itemId));

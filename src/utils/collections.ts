@@ -32,3 +32,14 @@ export function mapValues<Key extends string, From, To>(
   ]);
   return Object.fromEntries(entries) as Record<Key, To>;
 }
+
+/** The first values whose sizes add up to no more than the limit. */
+export function leadingWithin<T>(
+  values: readonly T[],
+  limit: number,
+  sizeOf: (value: T) => number,
+): T[] {
+  let used = 0;
+  const firstOver = values.findIndex(value => (used += sizeOf(value)) > limit);
+  return values.slice(0, firstOver < 0 ? values.length : firstOver);
+}

@@ -1,4 +1,5 @@
 import type {Day} from '../types/records';
+import {leadingWithin} from './collections';
 import {charactersOf} from './names';
 
 /** File systems allow 255 bytes. The rest is for the date, the extension and a receiver's " (2)". */
@@ -16,10 +17,9 @@ function byteLength(text: string): number {
 }
 
 function truncate(title: string): string {
-  let used = 0;
-  return charactersOf(title)
-    .filter(character => (used += byteLength(character)) <= MAX_TITLE_BYTES)
-    .join('');
+  return leadingWithin(charactersOf(title), MAX_TITLE_BYTES, byteLength).join(
+    '',
+  );
 }
 
 /** `Winter market_2027-01-10.csv`. Valid on every file system, whatever the title holds. */

@@ -1,3 +1,4 @@
+import {leadingWithin} from './collections';
 import {widthInEms} from './textWidth';
 
 /** A character with the marks, skin tones and joined emoji that belong to it. */
@@ -10,12 +11,9 @@ const SHORT_NAME = {start: 18, ending: 6};
 
 /** How many of the characters fit in a width. */
 function countWithin(characters: readonly string[], ems: number): number {
-  let used = 0;
-  const firstOver = characters.findIndex(character => {
-    used += Math.min(1, widthInEms(character));
-    return used > ems;
-  });
-  return firstOver < 0 ? characters.length : firstOver;
+  return leadingWithin(characters, ems, character =>
+    Math.min(1, widthInEms(character)),
+  ).length;
 }
 
 function cutAt(characters: readonly string[], index: number): [string, string] {
