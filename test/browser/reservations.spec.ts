@@ -77,6 +77,9 @@ test('of 2,000 reservations only a screenful is drawn, and search reaches the re
   await openTab(page, 'Reservations');
   await expect(page.getByRole('radio', {name: 'All 2,000'})).toBeVisible();
   expect(await page.getByTestId('reservation').count()).toBeLessThan(20);
+  await field(page, 'Search by name').focus();
+  // The field selects its text on a timer after focus, and would select a key typed before that.
+  await page.evaluate(() => new Promise(resolve => setTimeout(resolve, 0)));
   await field(page, 'Search by name').pressSequentially('aoi');
   await expect(row(page, 'Aoi')).toBeVisible();
   await expect(field(page, 'Search by name')).toBeFocused();
